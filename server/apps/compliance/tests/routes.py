@@ -1,0 +1,3 @@
+from tests.route import Route
+
+ROUTES = [Route("GET", "/countries")]

@@ -1,0 +1,1 @@
+UNFOLD = {"SITE_TITLE": "Tributary", "SITE_HEADER": "Tributary"}

@@ -1,0 +1,1705 @@
+openapi: 3.0.3
+info:
+  title: Tributary API
+  version: 1.0.0
+paths:
+  /auth/login:
+    post:
+      operationId: logInUser
+      description: Has no authenticator, so an expired Bearer header cannot fail the
+        request.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/logout:
+    post:
+      operationId: endSession
+      description: Has no authenticator, so an expired Bearer header cannot fail the
+        request.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      description: Has no authenticator, so an expired Bearer header cannot fail the
+        request.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/register:
+    post:
+      operationId: registerUser
+      description: Has no authenticator, so an expired Bearer header cannot fail the
+        request.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /balance:
+    get:
+      operationId: getBalance
+      description: Every query in a subclass starts from `self.partner`.
+      tags:
+      - payouts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Balance'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /commissions:
+    get:
+      operationId: getCommissions
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: groupBy
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/GroupBy'
+          default: type
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - earnings
+      - links
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Breakdown'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /countries:
+    get:
+      operationId: listCountries
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - countries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CountryCollection'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /funnel:
+    get:
+      operationId: getFunnel
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: linkId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - performance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Funnel'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /kpis:
+    get:
+      operationId: getKpis
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: linkId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - performance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Kpis'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /link-comparison:
+    get:
+      operationId: compareLinks
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - performance
+      - links
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkComparison'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /links:
+    get:
+      operationId: listLinks
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - links
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkCollection'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createLink
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A retry with the same key returns the row that the first request
+          created.
+      tags:
+      - links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Link'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /links/{linkId}:
+    patch:
+      operationId: updateLink
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: path
+        name: linkId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLinkChangesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Link'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /me:
+    get:
+      operationId: getAccount
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: saveProfile
+      description: The first call is onboarding. Later calls change only the fields
+        sent.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileChangesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /payouts:
+    get:
+      operationId: listPayouts
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - payouts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /payouts/{payoutId}:
+    get:
+      operationId: getPayout
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: path
+        name: payoutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payouts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /payouts/{payoutId}/commissions:
+    get:
+      operationId: listPayoutCommissions
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: path
+        name: payoutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payouts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommissionPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /statement:
+    get:
+      operationId: exportStatement
+      description: Every query in a subclass starts from `self.partner`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - earnings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+components:
+  schemas:
+    Account:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        email:
+          type: string
+        partner:
+          allOf:
+          - $ref: '#/components/schemas/Partner'
+          nullable: true
+        enabledFeatures:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feature'
+        riskWarning:
+          $ref: '#/components/schemas/RiskWarning'
+        programme:
+          $ref: '#/components/schemas/Programme'
+      required:
+      - email
+      - enabledFeatures
+      - partner
+      - programme
+      - riskWarning
+    Audience:
+      type: string
+      enum:
+      - ppc
+      - marketer
+      - creator
+      - community_owner
+      - educator
+      - advisor
+      - master_partner
+    Balance:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        unpaid:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+          description: Earned, not yet in a payout.
+        payoutScheduleText:
+          type: string
+      required:
+      - payoutScheduleText
+      - unpaid
+    Breakdown:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        period:
+          $ref: '#/components/schemas/Period'
+        previousPeriod:
+          $ref: '#/components/schemas/Period'
+        granularity:
+          $ref: '#/components/schemas/Granularity'
+        groupBy:
+          $ref: '#/components/schemas/GroupBy'
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurrencyBreakdown'
+      required:
+      - currencies
+      - granularity
+      - groupBy
+      - period
+      - previousPeriod
+    BreakdownBucket:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        date:
+          type: string
+          format: date
+        total:
+          type: string
+          format: decimal
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakdownSegment'
+      required:
+      - date
+      - segments
+      - total
+    BreakdownGroup:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        groupKey:
+          type: string
+          description: A type, a platform, a bucket's first date, a link id, or `none`
+            for no link.
+        name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - groupKey
+      - name
+    BreakdownSegment:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        groupKey:
+          type: string
+          nullable: true
+          description: Null sums the smaller groups.
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - groupKey
+    Commission:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        reference:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        type:
+          $ref: '#/components/schemas/CommissionType'
+        platform:
+          type: string
+        periodDate:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+      required:
+      - amount
+      - currency
+      - note
+      - periodDate
+      - platform
+      - reference
+      - type
+    CommissionPage:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Commission'
+      required:
+      - next
+      - results
+    CommissionType:
+      type: string
+      enum:
+      - revshare
+      - turnover
+      - cpa
+      - network
+    Country:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        signupOpen:
+          type: boolean
+      required:
+      - code
+      - name
+      - signupOpen
+    CountryCollection:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Country'
+      required:
+      - results
+    CredentialsRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    CurrencyBreakdown:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        currency:
+          type: string
+        total:
+          type: string
+          format: decimal
+        previousTotal:
+          type: string
+          format: decimal
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakdownGroup'
+        segmentKeys:
+          type: array
+          items:
+            type: string
+            nullable: true
+          description: The stacking order, at most 4. Commission types when grouping
+            by period.
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakdownBucket'
+      required:
+      - currency
+      - groups
+      - previousTotal
+      - segmentKeys
+      - series
+      - total
+    ErrorBody:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        field:
+          type: string
+          nullable: true
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - field
+      - message
+    Feature:
+      type: string
+      enum:
+      - link_sharing
+      - plan_switch
+      - content_feed
+      - white_label
+      - sponsorship
+      - network
+      - assistant
+    Funnel:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        period:
+          $ref: '#/components/schemas/Period'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageCount'
+        biggestDropOff:
+          allOf:
+          - $ref: '#/components/schemas/FunnelStep'
+          nullable: true
+        lowestConversion:
+          allOf:
+          - $ref: '#/components/schemas/FunnelStep'
+          nullable: true
+          description: Null when it is the same step as `biggestDropOff`.
+        hasEvents:
+          type: boolean
+      required:
+      - biggestDropOff
+      - hasEvents
+      - lowestConversion
+      - period
+      - stages
+    FunnelStage:
+      type: string
+      enum:
+      - click
+      - signup
+      - kyc
+      - deposit
+      - first_trade
+    FunnelStep:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        fromStage:
+          $ref: '#/components/schemas/FunnelStage'
+        toStage:
+          $ref: '#/components/schemas/FunnelStage'
+        lostClientCount:
+          type: integer
+      required:
+      - fromStage
+      - lostClientCount
+      - toStage
+    Granularity:
+      type: string
+      enum:
+      - day
+      - month
+    GroupBy:
+      type: string
+      enum:
+      - type
+      - platform
+      - period
+      - link
+    Kpis:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        period:
+          $ref: '#/components/schemas/Period'
+        firstTimeTraderCount:
+          type: integer
+        deposits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        volume:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        activeClientCount:
+          type: integer
+          description: Always the last 30 days.
+        previousPeriod:
+          $ref: '#/components/schemas/PeriodKpis'
+      required:
+      - activeClientCount
+      - deposits
+      - firstTimeTraderCount
+      - period
+      - previousPeriod
+      - volume
+    Link:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        url:
+          type: string
+        label:
+          type: string
+        campaign:
+          type: string
+          nullable: true
+        archived:
+          type: boolean
+        isDefault:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        clickCount:
+          type: integer
+        signupCount:
+          type: integer
+      required:
+      - archived
+      - campaign
+      - clickCount
+      - code
+      - createdAt
+      - id
+      - isDefault
+      - label
+      - signupCount
+      - url
+    LinkCollection:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Link'
+      required:
+      - results
+    LinkComparison:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        period:
+          $ref: '#/components/schemas/Period'
+        currencies:
+          type: array
+          items:
+            type: string
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkResult'
+      required:
+      - currencies
+      - period
+      - results
+    LinkResult:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        campaign:
+          type: string
+          nullable: true
+        archived:
+          type: boolean
+        isDefault:
+          type: boolean
+        clickCount:
+          type: integer
+        signupCount:
+          type: integer
+        depositorCount:
+          type: integer
+        firstTradeCount:
+          type: integer
+        earnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+      required:
+      - archived
+      - campaign
+      - clickCount
+      - depositorCount
+      - earnings
+      - firstTradeCount
+      - id
+      - isDefault
+      - label
+      - signupCount
+    LinkSummary:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        url:
+          type: string
+        label:
+          type: string
+        campaign:
+          type: string
+          nullable: true
+        archived:
+          type: boolean
+        isDefault:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - archived
+      - campaign
+      - code
+      - createdAt
+      - id
+      - isDefault
+      - label
+      - url
+    Money:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - currency
+    NewLinkRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        campaign:
+          type: string
+          nullable: true
+          maxLength: 40
+      required:
+      - label
+    NotificationChangesRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        payouts:
+          type: boolean
+        requests:
+          type: boolean
+    NotificationSettings:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        payouts:
+          type: boolean
+        requests:
+          type: boolean
+      required:
+      - payouts
+      - requests
+    Partner:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        country:
+          type: string
+        countryName:
+          type: string
+        audience:
+          $ref: '#/components/schemas/Audience'
+        role:
+          $ref: '#/components/schemas/PartnerRole'
+        status:
+          $ref: '#/components/schemas/PartnerStatus'
+        masterName:
+          type: string
+          nullable: true
+        tier:
+          $ref: '#/components/schemas/Tier'
+        tierPoints:
+          type: integer
+        tierProgress:
+          $ref: '#/components/schemas/TierProgress'
+        planId:
+          type: string
+        plan:
+          $ref: '#/components/schemas/Plan'
+        pendingPlanSwitch:
+          allOf:
+          - $ref: '#/components/schemas/PlanSwitch'
+          nullable: true
+        inviteCode:
+          type: string
+        defaultLink:
+          allOf:
+          - $ref: '#/components/schemas/LinkSummary'
+          nullable: true
+          description: Null without `link_sharing`.
+        creditAccountId:
+          type: string
+          nullable: true
+        notificationSettings:
+          $ref: '#/components/schemas/NotificationSettings'
+        riskDisclosureVersion:
+          type: integer
+      required:
+      - audience
+      - country
+      - countryName
+      - creditAccountId
+      - defaultLink
+      - displayName
+      - id
+      - inviteCode
+      - masterName
+      - notificationSettings
+      - pendingPlanSwitch
+      - plan
+      - planId
+      - riskDisclosureVersion
+      - role
+      - status
+      - tier
+      - tierPoints
+      - tierProgress
+    PartnerRole:
+      type: string
+      enum:
+      - partner
+      - master
+    PartnerStatus:
+      type: string
+      enum:
+      - active
+      - under_review
+      - suspended
+    PatchedLinkChangesRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        campaign:
+          type: string
+          nullable: true
+          maxLength: 40
+        archived:
+          type: boolean
+        isDefault:
+          type: boolean
+    Payout:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        reference:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        id:
+          type: string
+          format: uuid
+        currencyName:
+          type: string
+        status:
+          $ref: '#/components/schemas/PayoutStatus'
+        accountIdLast4:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        creditedAt:
+          type: string
+          format: date-time
+          nullable: true
+        failureReason:
+          type: string
+          nullable: true
+      required:
+      - accountIdLast4
+      - amount
+      - createdAt
+      - creditedAt
+      - currency
+      - currencyName
+      - failureReason
+      - id
+      - reference
+      - status
+    PayoutDetail:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        reference:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        id:
+          type: string
+          format: uuid
+        currencyName:
+          type: string
+        status:
+          $ref: '#/components/schemas/PayoutStatus'
+        accountIdLast4:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        creditedAt:
+          type: string
+          format: date-time
+          nullable: true
+        failureReason:
+          type: string
+          nullable: true
+        commissionCount:
+          type: integer
+        firstCommissionDate:
+          type: string
+          format: date
+          nullable: true
+        lastCommissionDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - accountIdLast4
+      - amount
+      - commissionCount
+      - createdAt
+      - creditedAt
+      - currency
+      - currencyName
+      - failureReason
+      - firstCommissionDate
+      - id
+      - lastCommissionDate
+      - reference
+      - status
+    PayoutPage:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payout'
+      required:
+      - next
+      - results
+    PayoutStatus:
+      type: string
+      enum:
+      - pending
+      - credited
+      - failed
+    Period:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+      required:
+      - from
+      - to
+    PeriodKpis:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        period:
+          $ref: '#/components/schemas/Period'
+        firstTimeTraderCount:
+          type: integer
+        deposits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        volume:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+      required:
+      - deposits
+      - firstTimeTraderCount
+      - period
+      - volume
+    PeriodPreset:
+      type: string
+      enum:
+      - last_7_days
+      - last_30_days
+      - last_90_days
+      - this_month
+      - last_month
+      - this_year
+      - last_12_months
+    Plan:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        type:
+          $ref: '#/components/schemas/PlanType'
+        rateText:
+          type: string
+        description:
+          type: string
+      required:
+      - description
+      - id
+      - name
+      - rateText
+      - type
+    PlanSwitch:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        plan:
+          $ref: '#/components/schemas/Plan'
+        effectiveDate:
+          type: string
+          format: date
+      required:
+      - effectiveDate
+      - plan
+    PlanType:
+      type: string
+      enum:
+      - revshare
+      - turnover
+      - cpa
+      - master
+    ProfileChangesRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        country:
+          type: string
+          minLength: 1
+          maxLength: 2
+        audience:
+          $ref: '#/components/schemas/Audience'
+        inviteCode:
+          type: string
+          nullable: true
+          maxLength: 20
+        riskDisclosureVersion:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        notificationSettings:
+          $ref: '#/components/schemas/NotificationChangesRequest'
+    Programme:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        timeZone:
+          type: string
+        currentDate:
+          type: string
+          format: date
+        supportEmail:
+          type: string
+          nullable: true
+      required:
+      - currentDate
+      - supportEmail
+      - timeZone
+    RefreshTokenRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refreshToken
+    RiskWarning:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        standard:
+          type: string
+        short:
+          type: string
+        reviewDate:
+          type: string
+          format: date
+          nullable: true
+        general:
+          allOf:
+          - $ref: '#/components/schemas/WarningText'
+          description: The text to use after `reviewDate`.
+      required:
+      - general
+      - reviewDate
+      - short
+      - standard
+    StageCount:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        stage:
+          $ref: '#/components/schemas/FunnelStage'
+        clientCount:
+          type: integer
+        conversionPct:
+          type: number
+          format: double
+          nullable: true
+          description: From the previous stage; null when that stage has no clients.
+      required:
+      - clientCount
+      - conversionPct
+      - stage
+    Tier:
+      type: string
+      enum:
+      - bronze
+      - silver
+      - gold
+      - platinum
+      - platinum_plus
+    TierProgress:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        points:
+          type: integer
+        current:
+          $ref: '#/components/schemas/TierRule'
+        next:
+          allOf:
+          - $ref: '#/components/schemas/TierRule'
+          nullable: true
+        pointsToNext:
+          type: integer
+          nullable: true
+      required:
+      - current
+      - next
+      - points
+      - pointsToNext
+    TierRule:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        tier:
+          $ref: '#/components/schemas/Tier'
+        minPoints:
+          type: integer
+        sponsorshipCap:
+          type: string
+          format: decimal
+          description: In USD.
+        benefits:
+          type: array
+          items:
+            type: string
+      required:
+      - benefits
+      - minPoints
+      - sponsorshipCap
+      - tier
+    TokenPair:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+    WarningText:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        standard:
+          type: string
+        short:
+          type: string
+      required:
+      - short
+      - standard
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
