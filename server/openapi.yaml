@@ -658,6 +658,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /push-token:
+    put:
+      operationId: registerPushToken
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - push
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: unregisterPushToken
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - push
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /statement:
     get:
       operationId: exportStatement
@@ -1579,6 +1630,24 @@ components:
       - currentDate
       - supportEmail
       - timeZone
+    PushPlatform:
+      type: string
+      enum:
+      - ios
+      - android
+    PushTokenRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        platform:
+          $ref: '#/components/schemas/PushPlatform'
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - platform
+      - token
     RefreshTokenRequest:
       type: object
       description: The base of every input and output serializer.
