@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.server.model.views import complete_chat
+
+urlpatterns = [path("v1/chat/completions", complete_chat)]
