@@ -548,6 +548,131 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /network:
+    get:
+      operationId: getNetwork
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 10
+        description: 'The currency that `sort=commission` compares. Default: first
+          of `commissions`.'
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 60
+        description: Every word must occur in the name. Ignores case and accents.
+      - in: query
+        name: sort
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/SubPartnerSort'
+        description: 'Default: `commission`.'
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - network
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Network'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /network/{subPartnerId}:
+    get:
+      operationId: getSubPartner
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: period
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+        description: 'Used without `from` and `to`. Default: 30 days.'
+      - in: path
+        name: subPartnerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 366 days.
+      tags:
+      - network
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubPartnerDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /payouts:
     get:
       operationId: listPayouts
@@ -658,6 +783,93 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /plan-switch:
+    post:
+      operationId: requestPlanSwitch
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - plans
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPlanSwitchRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanSwitch'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: cancelPlanSwitch
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - plans
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /plans:
+    get:
+      operationId: listPlans
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - plans
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanOverview'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /push-token:
     put:
       operationId: registerPushToken
@@ -741,6 +953,33 @@ paths:
             text/csv:
               schema:
                 type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /tiers:
+    get:
+      operationId: listTiers
+      description: Every query in a subclass starts from `self.partner`.
+      tags:
+      - tiers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TierOverview'
           description: ''
         4XX:
           content:
@@ -1085,6 +1324,17 @@ components:
       - platform
       - period
       - link
+    Invite:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        code:
+          type: string
+        url:
+          type: string
+      required:
+      - code
+      - url
     Kpis:
       type: object
       description: The base of every input and output serializer.
@@ -1262,6 +1512,44 @@ components:
       required:
       - amount
       - currency
+    Network:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        period:
+          $ref: '#/components/schemas/Period'
+        invite:
+          allOf:
+          - $ref: '#/components/schemas/Invite'
+          nullable: true
+          description: Null while the master is suspended.
+        subPartnerCount:
+          type: integer
+          description: Ignores `search`.
+        commissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        unattributedCommissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+          description: The part of `commissions` that is not from a current sub-partner.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SubPartner'
+      required:
+      - commissions
+      - invite
+      - next
+      - period
+      - results
+      - subPartnerCount
+      - unattributedCommissions
     NewLinkRequest:
       type: object
       description: The base of every input and output serializer.
@@ -1276,6 +1564,20 @@ components:
           maxLength: 40
       required:
       - label
+    NewPlanSwitchRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        planId:
+          type: string
+          minLength: 1
+          maxLength: 50
+        effectiveDate:
+          type: string
+          format: date
+          description: The date that the partner confirmed. A stale date is refused.
+      required:
+      - planId
     NotificationChangesRequest:
       type: object
       description: The base of every input and output serializer.
@@ -1571,6 +1873,32 @@ components:
       - name
       - rateText
       - type
+    PlanOverview:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plan'
+          description: Offered in the partner's country and role.
+        currentPlan:
+          allOf:
+          - $ref: '#/components/schemas/Plan'
+          description: Absent from `results` if it is no longer offered.
+        pendingSwitch:
+          allOf:
+          - $ref: '#/components/schemas/PlanSwitch'
+          nullable: true
+        nextEffectiveDate:
+          type: string
+          format: date
+          description: Of a switch requested today.
+      required:
+      - currentPlan
+      - nextEffectiveDate
+      - pendingSwitch
+      - results
     PlanSwitch:
       type: object
       description: The base of every input and output serializer.
@@ -1696,6 +2024,80 @@ components:
       - clientCount
       - conversionPct
       - stage
+    SubPartner:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        tier:
+          $ref: '#/components/schemas/Tier'
+        signUpDate:
+          type: string
+          format: date
+        activeClientCount:
+          type: integer
+          description: Always the last 30 days.
+        commissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+          description: What the master earned from them.
+      required:
+      - activeClientCount
+      - commissions
+      - displayName
+      - id
+      - signUpDate
+      - tier
+    SubPartnerDetail:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        tier:
+          $ref: '#/components/schemas/Tier'
+        signUpDate:
+          type: string
+          format: date
+        activeClientCount:
+          type: integer
+          description: Always the last 30 days.
+        commissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+          description: What the master earned from them.
+        funnel:
+          $ref: '#/components/schemas/Funnel'
+        weakestStep:
+          allOf:
+          - $ref: '#/components/schemas/FunnelStep'
+          nullable: true
+      required:
+      - activeClientCount
+      - commissions
+      - displayName
+      - funnel
+      - id
+      - signUpDate
+      - tier
+      - weakestStep
+    SubPartnerSort:
+      type: string
+      enum:
+      - commission
+      - active_clients
+      - tier
+      - name
+      - newest
     Tier:
       type: string
       enum:
@@ -1704,6 +2106,24 @@ components:
       - gold
       - platinum
       - platinum_plus
+    TierOverview:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TierRule'
+          description: From the lowest tier to the highest.
+        progress:
+          $ref: '#/components/schemas/TierProgress'
+        pointsText:
+          type: string
+          description: How partners earn points.
+      required:
+      - pointsText
+      - progress
+      - results
     TierProgress:
       type: object
       description: The base of every input and output serializer.

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.programme import views
+
+urlpatterns = [
+    path("plans", views.PlansView.as_view()),
+    path("plan-switch", views.PlanSwitchView.as_view()),
+    path("tiers", views.TiersView.as_view()),
+]
