@@ -5,15 +5,30 @@ from fractions import Fraction
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, F, OuterRef, QuerySet, Subquery, Sum, TextChoices, When, Window
-from django.db.models.functions import Coalesce, Greatest, Lower, RowNumber
+from django.db.models import (
+    Case,
+    F,
+    Func,
+    JSONField,
+    OuterRef,
+    QuerySet,
+    Subquery,
+    Sum,
+    TextChoices,
+    TextField,
+    Value,
+    When,
+    Window,
+)
+from django.db.models.functions import Cast, Coalesce, Greatest, Lower, RowNumber
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from apps.core.models import create_amount_field
 from apps.core.money import Money, allocate_total
 from apps.core.periods import Period
 from apps.core.selectors import get_decimal_places_by_currency, round_totals
-from apps.earnings.models import Commission, CommissionType
+from apps.earnings.models import CommissionType
 from apps.earnings.selectors.commissions import filter_commissions
 from apps.partners.models import Partner, TierRule
 from apps.partners.selectors import get_tier_progress, list_tier_rules
@@ -69,7 +84,7 @@ def get_network_summary(*, partner: Partner, period: Period) -> NetworkSummary:
 
 
 def search_sub_partners(
-    *, partner: Partner, period: Period, search: str, sort: str, currency: str | None
+    *, partner: Partner, summary: NetworkSummary, search: str, sort: str, currency: str | None
 ) -> QuerySet[Partner]:
     """Annotate `active_client_count` and `position`, the row's index from 1 under `sort`.
 
@@ -81,7 +96,7 @@ def search_sub_partners(
         sub_partners = sub_partners.filter(display_name__unaccent__icontains=word)
     name = Lower("display_name__unaccent")
     sort_keys: dict[str, Any] = {
-        SubPartnerSort.COMMISSION: _build_commission_sum(partner, period, currency).desc(),
+        SubPartnerSort.COMMISSION: _build_commission_lookup(summary, currency).desc(),
         SubPartnerSort.ACTIVE_CLIENTS: F("active_client_count").desc(),
         SubPartnerSort.TIER: _build_effective_points().desc(),
         SubPartnerSort.NAME: name,
@@ -121,10 +136,6 @@ def _list_sub_partners_with_counts(partner: Partner) -> QuerySet[Partner]:
     )
 
 
-def _filter_network_commissions(partner: Partner, period: Period) -> QuerySet[Commission]:
-    return filter_commissions(partner=partner, period=period).filter(type=CommissionType.NETWORK)
-
-
 def _sum_commissions_by_sub_partner(
     partner: Partner, period: Period
 ) -> dict[str, dict[UUID | None, Decimal]]:
@@ -133,7 +144,8 @@ def _sum_commissions_by_sub_partner(
         When(source_partner__in=list_sub_partners(partner=partner), then="source_partner")
     )
     rows = (
-        _filter_network_commissions(partner, period)
+        filter_commissions(partner=partner, period=period)
+        .filter(type=CommissionType.NETWORK)
         .annotate(sub_partner_id=sub_partner_id)
         .values_list("currency", "sub_partner_id")
         .annotate(Sum("amount"))
@@ -145,12 +157,20 @@ def _sum_commissions_by_sub_partner(
     return sums
 
 
-def _build_commission_sum(partner: Partner, period: Period, currency: str | None) -> Coalesce:
-    commissions = _filter_network_commissions(partner, period).filter(
-        source_partner=OuterRef("id"), currency=currency
+def _build_commission_lookup(summary: NetworkSummary, currency: str | None) -> Coalesce:
+    """Look each row's amount up in `summary`; a subquery would read each row's whole history."""
+    amounts_by_id = {
+        str(sub_partner_id): str(money.amount)
+        for sub_partner_id, commissions in summary.commissions_by_sub_partner.items()
+        for money in commissions
+        if money.currency == currency
+    }
+    amount = Func(
+        Value(amounts_by_id, JSONField()),
+        Cast("id", TextField()),
+        function="jsonb_extract_path_text",
     )
-    totals = commissions.values("source_partner").annotate(total=Sum("amount")).values("total")
-    return Coalesce(Subquery(totals), Decimal(0))
+    return Coalesce(Cast(amount, create_amount_field()), Decimal(0))
 
 
 def _build_effective_points() -> Greatest:

@@ -46,7 +46,7 @@ class NetworkView(FeatureAPIView):
         main_currency = summary.commissions[0].currency if summary.commissions else None
         sub_partners = search_sub_partners(
             partner=self.partner,
-            period=query["period"],
+            summary=summary,
             search=query.get("search", ""),
             sort=query.get("sort", SubPartnerSort.COMMISSION),
             currency=query.get("currency", main_currency),
