@@ -1,4 +1,4 @@
-<!doctype html>
+{% load static %}<!doctype html>
 <html lang="en">
   <head>
     <meta charset="utf-8" />
@@ -11,9 +11,7 @@
     <meta property="og:title" content="{{ master_name }} invited you to Tributary" />
     <meta property="og:description" content="{{ risk_warning }}" />
     {% endif %}
-    <style>
-      {% include "network/invite.css" %}
-    </style>
+    <link rel="stylesheet" href="{% static 'network/invite.css' %}" />
   </head>
   <body>
     <header>
@@ -38,8 +36,8 @@
       {% if invite %}
       <section class="card">
         <div class="invite">
-          <h2 id="code-label">Your invite code</h2>
-          <p class="code" aria-labelledby="code-label" translate="no">{{ invite.code }}</p>
+          <h2>Your invite code</h2>
+          <p class="code" translate="no">{{ invite.code }}</p>
         </div>
         <a class="button primary" href="{{ invite.app_url }}">Open in Tributary</a>
         <p class="note">

@@ -1,3 +1,17 @@
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 400;
+  font-display: swap;
+  src: url('NotoSans-Regular-Latin.woff2');
+}
+
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 700;
+  font-display: swap;
+  src: url('NotoSans-Bold-Latin.woff2');
+}
+
 :root {
   --background: #f6f7fb;
   --surface: #ffffff;
@@ -57,7 +71,7 @@ header {
   gap: 8px;
   margin-bottom: 20px;
   font-size: 1.25rem;
-  font-weight: 800;
+  font-weight: 700;
 }
 
 .brand svg {
@@ -70,7 +84,7 @@ header {
 
 h1 {
   font-size: 1.625rem;
-  font-weight: 800;
+  font-weight: 700;
   line-height: 1.23;
 }
 
@@ -108,7 +122,7 @@ main {
 
 .code {
   font-size: 1.875rem;
-  font-weight: 800;
+  font-weight: 700;
   letter-spacing: 0.12em;
   -webkit-user-select: all;
   user-select: all;
