@@ -12,7 +12,7 @@ from apps.partners.models import Audience, IdempotentModel, Partner
 from apps.referrals.models import FunnelStage
 
 FALLBACK_LOCALE = "en"
-LOCALE_PATTERN = r"^[a-z]{2,3}(-[a-z0-9]{2,8})*$"
+LOCALE_PATTERN = r"[a-z]{2,3}(-[a-z0-9]{2,8})*"
 MAX_LOCALE_LENGTH = 35
 MAX_TITLE_LENGTH = 80
 MAX_BODY_LENGTH = 500
@@ -90,7 +90,7 @@ class ContentItem(UUIDModel):
         constraints = [
             models.CheckConstraint(
                 name="content_item_locale_is_lower_case_language_tag",
-                condition=models.Q(locale__regex=LOCALE_PATTERN),
+                condition=models.Q(locale__regex=f"^{LOCALE_PATTERN}$"),
                 violation_error_message="Write the locale in lower case, such as en, es or pt-br.",
             ),
             models.UniqueConstraint(
@@ -177,6 +177,7 @@ class SponsorshipStatus(models.TextChoices):
 
 
 OPEN_STATUSES = ("submitted", "in_review")
+REQUEST_ORDERING = ("-created_at", "id")
 
 
 class PartnerRequest(IdempotentModel):
@@ -225,6 +226,8 @@ class WhiteLabelRequest(PartnerRequest):
 
 
 class SponsorshipRequest(PartnerRequest):
+    currency = SPONSORSHIP_CURRENCY
+
     event_name = models.CharField(max_length=MAX_EVENT_NAME_LENGTH)
     event_date = models.DateField()
     attendees = models.PositiveIntegerField()
