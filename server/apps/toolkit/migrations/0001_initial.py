@@ -1,12 +1,14 @@
-import apps.toolkit.models
+import uuid
+from decimal import Decimal
+
 import django.contrib.postgres.fields
 import django.contrib.postgres.functions
 import django.core.validators
 import django.db.models.deletion
 import django.db.models.functions.datetime
-import uuid
-from decimal import Decimal
 from django.db import migrations, models
+
+import apps.toolkit.models
 
 
 class Migration(migrations.Migration):

@@ -12,7 +12,8 @@ from apps.toolkit.serializers.common import ImageUrlField
 
 class ContentQuerySerializer(PageQuerySerializer):
     locale = serializers.CharField(
-        default=FALLBACK_LOCALE, help_text="A language tag such as `pt-BR`. English is the fallback."
+        default=FALLBACK_LOCALE,
+        help_text="A language tag such as `pt-BR`. English is the fallback.",
     )
     saved = serializers.BooleanField(default=False, help_text="List only the saved items.")
 

@@ -14,7 +14,7 @@ from apps.toolkit.serializers.common import (
     TwoDecimalField,
 )
 
-MARKUP_RANGE_MESSAGE = f"Choose a markup from 0 to {MAX_MARKUP_PCT}%."
+MARKUP_RANGE_MESSAGE = f"Choose a markup from 0 to {MAX_MARKUP_PCT} percent."
 
 
 class AppTemplateSerializer(Serializer):

@@ -18,6 +18,6 @@ def unsave_content(*, partner: Partner, content_id: UUID) -> None:
     get_object_or_404(SavedContent, partner=partner, content_id=content_id).delete()
 
 
-def publish_drafts(*, items: QuerySet[ContentItem]) -> int:
-    """Return the number of drafts published. Other items keep their publication time."""
-    return items.filter(published_at=None).update(published_at=timezone.now())
+def publish_drafts(*, items: QuerySet[ContentItem]) -> None:
+    """Published and scheduled items keep their publication time."""
+    items.filter(published_at=None).update(published_at=timezone.now())

@@ -1,0 +1,3 @@
+from apps.toolkit.admin import catalogue, requests
+
+__all__ = ["catalogue", "requests"]

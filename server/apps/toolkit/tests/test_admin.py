@@ -1,0 +1,100 @@
+import pytest
+
+from apps.toolkit.models import ContentItem
+from apps.toolkit.tests.factories import (
+    AppTemplateFactory,
+    ContentItemFactory,
+    SponsorshipRequestFactory,
+    WhiteLabelRequestFactory,
+)
+from apps.toolkit.tests.images import create_image_bytes, create_upload
+
+NEW_ITEM = {"title": "Spreads", "body": "For Stories.", "caption": "A cost.", "locale": "en"}
+
+
+@pytest.fixture(params=[WhiteLabelRequestFactory, SponsorshipRequestFactory])
+def create_request(request, partner):
+    return lambda **fields: request.param(partner=partner, **fields)
+
+
+def get_list_url(row):
+    return f"/admin/toolkit/{row._meta.model_name}/"
+
+
+def get_change_url(row):
+    return f"{get_list_url(row)}{row.pk}/change/"
+
+
+def test_every_page_opens(operator_client, partner):
+    rows = [
+        ContentItemFactory(),
+        AppTemplateFactory(),
+        WhiteLabelRequestFactory(partner=partner),
+        SponsorshipRequestFactory(partner=partner),
+    ]
+    urls = [get_url(row) for row in rows for get_url in (get_list_url, get_change_url)]
+
+    assert {operator_client.get(url).status_code for url in urls} == {200}
+
+
+@pytest.mark.parametrize(
+    ("button", "expected_status"), [("approve", "approved"), ("reject", "rejected")]
+)
+def test_decision_button_saves_status_and_note(
+    operator_client, create_request, button, expected_status
+):
+    row = create_request()
+    button_name = f"toolkit_{row._meta.model_name}_{button}_request"
+
+    operator_client.post(
+        get_change_url(row), {"status": "submitted", "note": "Thank you.", button_name: ""}
+    )
+
+    row.refresh_from_db()
+    assert (row.status, row.note) == (expected_status, "Thank you.")
+
+
+def test_bulk_approval_leaves_decided_requests_unchanged(operator_client, create_request):
+    rows = [create_request(status="in_review"), create_request(status="rejected")]
+
+    operator_client.post(
+        get_list_url(rows[0]),
+        {"action": "approve_selected", "_selected_action": [row.id for row in rows]},
+    )
+
+    for row in rows:
+        row.refresh_from_db()
+    assert [row.status for row in rows] == ["approved", "rejected"]
+
+
+def test_uploaded_artwork_is_served_as_jpeg(operator_client):
+    upload = create_upload(create_image_bytes(image_format="WEBP"), "art.webp")
+
+    operator_client.post("/admin/toolkit/contentitem/add/", NEW_ITEM | {"image": upload})
+
+    response = operator_client.get(ContentItem.objects.get().image.url)
+    assert response["Content-Type"] == "image/jpeg"
+
+
+def test_publish_button_publishes_a_new_item(operator_client):
+    body = NEW_ITEM | {"audiences": ["creator"], "toolkit_contentitem_publish_item": ""}
+
+    operator_client.post("/admin/toolkit/contentitem/add/", body)
+
+    assert ContentItem.objects.get(audiences=["creator"]).published_at is not None
+
+
+def test_upper_case_locale_gets_a_message(operator_client):
+    response = operator_client.post("/admin/toolkit/contentitem/add/", NEW_ITEM | {"locale": "EN"})
+
+    assert "Write the locale in lower case" in response.text
+
+
+def test_withdrawal_returns_an_item_to_draft(operator_client):
+    item = ContentItemFactory()
+
+    operator_client.post(
+        get_list_url(item), {"action": "withdraw_selected", "_selected_action": item.id}
+    )
+
+    assert ContentItem.objects.get().published_at is None
