@@ -206,6 +206,55 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /content:
+    get:
+      operationId: listContent
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: query
+        name: locale
+        schema:
+          type: string
+          minLength: 1
+          default: en
+        description: A language tag such as `pt-BR`. English is the fallback.
+      - in: query
+        name: saved
+        schema:
+          type: boolean
+          default: false
+        description: List only the saved items.
+      tags:
+      - content
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContentPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /countries:
     get:
       operationId: listCountries
@@ -921,6 +970,207 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /saved:
+    post:
+      operationId: saveContent
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - content
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSavedContentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /saved/{contentId}:
+    delete:
+      operationId: unsaveContent
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: path
+        name: contentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - content
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /sponsorships:
+    get:
+      operationId: listSponsorshipRequests
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - sponsorships
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SponsorshipPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createSponsorshipRequest
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A retry with the same key returns the row that the first request
+          created.
+      tags:
+      - sponsorships
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSponsorshipRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sponsorship'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /sponsorships/{requestId}:
+    get:
+      operationId: getSponsorshipRequest
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sponsorships
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sponsorship'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /sponsorships/limits:
+    get:
+      operationId: getSponsorshipLimits
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - sponsorships
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SponsorshipLimits'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /statement:
     get:
       operationId: exportStatement
@@ -993,6 +1243,149 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /whitelabel:
+    get:
+      operationId: listWhiteLabelRequests
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - whiteLabel
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WhiteLabelPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createWhiteLabelRequest
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A retry with the same key returns the row that the first request
+          created.
+      tags:
+      - whiteLabel
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewWhiteLabelRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWhiteLabelRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WhiteLabel'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /whitelabel/{requestId}:
+    get:
+      operationId: getWhiteLabelRequest
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - whiteLabel
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WhiteLabel'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /whitelabel/templates:
+    get:
+      operationId: getAppCatalogue
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - appCatalogue
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppCatalogue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
 components:
   schemas:
     Account:
@@ -1019,6 +1412,56 @@ components:
       - partner
       - programme
       - riskWarning
+    AppCatalogue:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppTemplate'
+        maxMarkupPct:
+          type: string
+          format: decimal
+      required:
+      - maxMarkupPct
+      - results
+    AppLayout:
+      type: string
+      enum:
+      - chart
+      - watchlist
+      - portfolio
+    AppTemplate:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        highlights:
+          type: array
+          items:
+            type: string
+        imageUrl:
+          type: string
+          format: uri
+          nullable: true
+        layout:
+          $ref: '#/components/schemas/AppLayout'
+        accentColor:
+          type: string
+      required:
+      - accentColor
+      - description
+      - highlights
+      - id
+      - imageUrl
+      - layout
+      - name
     Audience:
       type: string
       enum:
@@ -1164,6 +1607,68 @@ components:
       - turnover
       - cpa
       - network
+    ContentItem:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        caption:
+          type: string
+        imageUrl:
+          type: string
+          format: uri
+          nullable: true
+        locale:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        savedAt:
+          type: string
+          format: date-time
+          nullable: true
+        matchedStage:
+          allOf:
+          - $ref: '#/components/schemas/FunnelStage'
+          nullable: true
+          description: Set when the item helps with the partner's weakest step, which
+            ends here.
+        matchedAudience:
+          allOf:
+          - $ref: '#/components/schemas/Audience'
+          nullable: true
+          description: Set when the item is for the partner's audience.
+      required:
+      - body
+      - caption
+      - id
+      - imageUrl
+      - locale
+      - matchedAudience
+      - matchedStage
+      - publishedAt
+      - savedAt
+      - title
+    ContentPage:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentItem'
+      required:
+      - next
+      - results
     Country:
       type: object
       description: The base of every input and output serializer.
@@ -1578,6 +2083,74 @@ components:
           description: The date that the partner confirmed. A stale date is refused.
       required:
       - planId
+    NewSavedContentRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        contentId:
+          type: string
+          format: uuid
+      required:
+      - contentId
+    NewSponsorshipRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        eventName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        eventDate:
+          type: string
+          format: date
+        attendees:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        city:
+          type: string
+          minLength: 1
+          maxLength: 60
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          description: In USD.
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - amount
+      - attendees
+      - city
+      - description
+      - eventDate
+      - eventName
+    NewWhiteLabelRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        appTemplateId:
+          type: string
+          minLength: 1
+        appName:
+          type: string
+          minLength: 1
+          maxLength: 30
+        markupPct:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        logo:
+          type: string
+          format: binary
+          nullable: true
+          description: JPEG, PNG or WebP of at most 5 MB and 25 megapixels.
+      required:
+      - appName
+      - appTemplateId
+      - markupPct
     NotificationChangesRequest:
       type: object
       description: The base of every input and output serializer.
@@ -2007,6 +2580,126 @@ components:
       - reviewDate
       - short
       - standard
+    Sponsorship:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        note:
+          type: string
+          nullable: true
+          description: From the operator.
+        createdAt:
+          type: string
+          format: date-time
+        eventName:
+          type: string
+        eventDate:
+          type: string
+          format: date
+        attendees:
+          type: integer
+        city:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        description:
+          type: string
+        status:
+          $ref: '#/components/schemas/SponsorshipStatus'
+        statusHistory:
+          type: array
+          items:
+            $ref: '#/components/schemas/SponsorshipStatusChange'
+      required:
+      - amount
+      - attendees
+      - city
+      - createdAt
+      - currency
+      - description
+      - eventDate
+      - eventName
+      - id
+      - note
+      - status
+      - statusHistory
+    SponsorshipLimits:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        tier:
+          $ref: '#/components/schemas/Tier'
+        cap:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        isLocked:
+          type: boolean
+        upgrade:
+          allOf:
+          - $ref: '#/components/schemas/TierRule'
+          nullable: true
+          description: The next tier with a higher cap.
+        openCount:
+          type: integer
+        maxOpenCount:
+          type: integer
+        minNoticeDays:
+          type: integer
+        earliestEventDate:
+          type: string
+          format: date
+      required:
+      - cap
+      - currency
+      - earliestEventDate
+      - isLocked
+      - maxOpenCount
+      - minNoticeDays
+      - openCount
+      - tier
+      - upgrade
+    SponsorshipPage:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sponsorship'
+      required:
+      - next
+      - results
+    SponsorshipStatus:
+      type: string
+      enum:
+      - submitted
+      - in_review
+      - approved
+      - rejected
+      - paid
+    SponsorshipStatusChange:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        status:
+          $ref: '#/components/schemas/SponsorshipStatus'
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - status
     StageCount:
       type: object
       description: The base of every input and output serializer.
@@ -2187,6 +2880,81 @@ components:
       required:
       - short
       - standard
+    WhiteLabel:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        note:
+          type: string
+          nullable: true
+          description: From the operator.
+        createdAt:
+          type: string
+          format: date-time
+        appTemplate:
+          $ref: '#/components/schemas/AppTemplate'
+        appName:
+          type: string
+        markupPct:
+          type: string
+          format: decimal
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+        status:
+          $ref: '#/components/schemas/WhiteLabelStatus'
+        statusHistory:
+          type: array
+          items:
+            $ref: '#/components/schemas/WhiteLabelStatusChange'
+      required:
+      - appName
+      - appTemplate
+      - createdAt
+      - id
+      - logoUrl
+      - markupPct
+      - note
+      - status
+      - statusHistory
+    WhiteLabelPage:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WhiteLabel'
+      required:
+      - next
+      - results
+    WhiteLabelStatus:
+      type: string
+      enum:
+      - submitted
+      - in_review
+      - approved
+      - rejected
+      - live
+    WhiteLabelStatusChange:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        status:
+          $ref: '#/components/schemas/WhiteLabelStatus'
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - status
   securitySchemes:
     jwtAuth:
       type: http
