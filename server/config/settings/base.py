@@ -1,19 +1,31 @@
+import os
 from pathlib import Path
 from urllib.parse import urlsplit
 
 from config.env import env
+from config.validation import (
+    read_integer,
+    read_json_object,
+    read_origin,
+    read_time_zone,
+    read_url,
+    require_variables,
+)
+
+require_variables("DATABASE_URL", "JWT_SIGNING_KEY", "LANDING_URL", "PUBLIC_URL", "SECRET_KEY")
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
 DEBUG = False
-SECRET_KEY: str = env.str("SECRET_KEY")
-PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+# `env` would read a key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
+PUBLIC_URL = read_origin("PUBLIC_URL")
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
-LANDING_URL: str = env.str("LANDING_URL")
+LANDING_URL = read_url("LANDING_URL")
 APP_LINK_PREFIX: str = env.str("APP_LINK_PREFIX", default="com.tributary.partners://")
-TRUSTED_PROXY_COUNT: int = env.int("TRUSTED_PROXY_COUNT", default=0)
+TRUSTED_PROXY_COUNT = read_integer("TRUSTED_PROXY_COUNT", default=0, minimum=0)
 
-TIME_ZONE: str = env.str("PROGRAMME_TIME_ZONE", default="UTC")
+TIME_ZONE = read_time_zone("PROGRAMME_TIME_ZONE")
 LANGUAGE_CODE = "en-gb"
 
 INSTALLED_APPS = [
@@ -34,6 +46,7 @@ INSTALLED_APPS = [
     "allauth.socialaccount.providers.google",
     "django_celery_beat",
     "django_countries",
+    "django_structlog",
     "drf_spectacular",
     "rest_framework",
     "apps.core",
@@ -51,6 +64,8 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "apps.core.middleware.ProbeMiddleware",
+    "apps.core.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -61,6 +76,9 @@ MIDDLEWARE = [
     "allauth.account.middleware.AccountMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
+if env.bool("SERVE_STATIC_FILES", default=True):
+    # First, because it is the only async middleware: the rest then share one thread switch.
+    MIDDLEWARE.insert(0, "servestatic.middleware.ServeStaticMiddleware")
 
 ROOT_URLCONF = "config.urls"
 
@@ -82,26 +100,42 @@ DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "max_size": read_integer("DATABASE_POOL_SIZE", default=10, minimum=2),
     "timeout": 10,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
-REDIS_URL: str = env.str("REDIS_URL")
+REDIS_URL: str = env.str("REDIS_URL", default="")
 CACHES = {
-    "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": {"socket_connect_timeout": 2, "socket_timeout": 2},
+    }
 }
 
 STATIC_URL = "static/"
 STATIC_ROOT = BASE_DIR / "staticfiles"
 MEDIA_URL = "media/"
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+STORAGES = {
+    "default": {
+        "BACKEND": env.str(
+            "STORAGE_BACKEND", default="django.core.files.storage.FileSystemStorage"
+        ),
+        "OPTIONS": read_json_object("STORAGE_OPTIONS"),
+    },
+    "staticfiles": {"BACKEND": "servestatic.storage.CompressedStaticFilesStorage"},
+}
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 SECURE_SSL_REDIRECT = True
+# Without a proxy that overwrites this header, any client could send it.
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
