@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path, re_path
 
-urlpatterns: list[URLPattern] = []
+from dev.server.push import views
+
+urlpatterns = [
+    re_path(r"^(?:apns|fcm)/", views.serve_gateway),
+    path("devices/<str:token>", views.DeviceView.as_view()),
+]

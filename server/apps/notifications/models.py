@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 from django.db import models
 from django.db.models.functions import Now
 
@@ -6,6 +8,7 @@ from apps.core.models import UUIDModel
 from apps.partners.models import Partner
 
 MAX_PUSH_TOKEN_LENGTH = 1024
+DELIVERY_LIFETIME = timedelta(days=7)
 
 
 class PushPlatform(models.TextChoices):
@@ -73,3 +76,7 @@ class PushDelivery(models.Model):
 
     def __str__(self) -> str:
         return self.title
+
+    @property
+    def expires_at(self) -> datetime:
+        return self.created_at + DELIVERY_LIFETIME
