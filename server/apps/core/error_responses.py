@@ -6,20 +6,19 @@ from typing import Any
 from django.core.exceptions import RequestDataTooBig
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework import exceptions, status
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
 from apps.core.errors import ApiError, RuleError, SessionExpiredError
+from apps.core.renderers import camelize_key
 
 logger = logging.getLogger(__name__)
 
 
 def build_error_body(code: str, message: str, field: str | None = None) -> dict[str, str | None]:
-    camel_case_field = camelize_re.sub(underscore_to_camel, field) if field else None
-    return {"field": camel_case_field, "code": code, "message": message}
+    return {"field": camelize_key(field) if field else None, "code": code, "message": message}
 
 
 NOT_FOUND_BODY = build_error_body("not_found", "We couldn’t find that.")

@@ -1,4 +1,4 @@
-"""Exact arithmetic on amounts. Sums happen in SQL or in fractions, never in floats."""
+"""Exact arithmetic on amounts. Sums happen in SQL or in decimals, never in floats."""
 
 import math
 from collections.abc import Hashable, Mapping
@@ -8,6 +8,7 @@ from fractions import Fraction
 from typing import TypeVar
 
 Key = TypeVar("Key", bound=Hashable)
+Exact = TypeVar("Exact", Decimal, Fraction)
 
 
 @dataclass(frozen=True)
@@ -27,15 +28,13 @@ def round_amount(amount: Decimal | Fraction, decimal_places: int) -> Decimal:
 
 
 def allocate_total(
-    total: Decimal, amounts: Mapping[Key, Fraction], decimal_places: int
+    total: Decimal, amounts: Mapping[Key, Exact], decimal_places: int
 ) -> dict[Key, Decimal]:
     """Round `amounts` by largest remainder so that they add up to the rounded `total`."""
-    scale = 10**decimal_places
-    minor_units: dict[Key, int] = {}
-    remainders: dict[Key, Fraction] = {}
-    for key, amount in amounts.items():
-        minor_units[key], remainders[key] = divmod(amount * scale, 1)
-    shortfall = int(Fraction(total) * scale) - sum(minor_units.values())
+    scale: int = 10**decimal_places
+    minor_units = {key: math.floor(amount * scale) for key, amount in amounts.items()}
+    remainders = {key: amount * scale - minor_units[key] for key, amount in amounts.items()}
+    shortfall = int(total * scale) - sum(minor_units.values())
     for key in sorted(remainders, key=remainders.__getitem__, reverse=True)[:shortfall]:
         minor_units[key] += 1
     return {

@@ -1,82 +1,75 @@
-"""The CSV statement: one row per commission, with its unrounded amount."""
+"""The CSV statement: one row per commission, with its unrounded amount.
 
-import csv
+PostgreSQL formats the rows, which is several times quicker than building them in Python.
+"""
+
+import codecs
 import tempfile
 from collections.abc import AsyncIterator
-from decimal import Decimal
-from typing import IO
+from typing import IO, Any
+
+from django.db import connection
+from django.db.models import Case, DecimalField, F, Func, TextField, Value, When
+from django.db.models.functions import Greatest, Left
+from django.db.models.lookups import In
 
 from apps.core.periods import Period
-from apps.core.selectors import get_decimal_places_by_currency
 from apps.earnings.models import CommissionType
 from apps.earnings.selectors.commissions import filter_commissions
 from apps.partners.models import Partner
 
-HEADER = [
-    "Date",
-    "Type",
-    "Platform",
-    "Link",
-    "Campaign",
-    "Amount",
-    "Currency",
-    "Reference",
-    "Payout reference",
-    "Note",
-]
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
-BYTE_ORDER_MARK = "\ufeff"
-CHUNK_LENGTH = 64 * 1024
+FORMULA_PREFIXES = ["=", "+", "-", "@", "\t", "\r", "\n"]
+CHUNK_SIZE = 256 * 1024
 
 
-def write_statement(*, partner: Partner, period: Period) -> IO[str]:
+def _escape_formula(field: str) -> Case:
+    """Make a spreadsheet read the cell as text."""
+    is_formula = In(Left(field, 1, output_field=TextField()), FORMULA_PREFIXES)
+    escaped_text = Func(Value("'"), field, function="concat")
+    return Case(When(is_formula, then=escaped_text), default=field, output_field=TextField())
+
+
+TYPE_NAME = Case(*(When(type=value, then=Value(name)) for value, name in CommissionType.choices))
+# Drops trailing zeros, but keeps the currency's own decimal places.
+AMOUNT = Func(
+    "amount",
+    Greatest(Func("amount", function="min_scale"), "currency__decimal_places"),
+    function="round",
+    output_field=DecimalField(),
+)
+COLUMNS: dict[str, Any] = {
+    "Date": F("period_date"),
+    "Type": TYPE_NAME,
+    "Platform": _escape_formula("platform"),
+    "Link": _escape_formula("link__label"),
+    "Campaign": _escape_formula("link__campaign"),
+    "Amount": AMOUNT,
+    "Currency": F("currency"),
+    "Reference": _escape_formula("external_id"),
+    "Payout reference": _escape_formula("payout__external_id"),
+    "Note": _escape_formula("note"),
+}
+
+
+def write_statement(*, partner: Partner, period: Period) -> IO[bytes]:
     """Write to a temporary file, so that a slow download holds no database connection."""
-    rows = (
-        filter_commissions(partner=partner, period=period)
-        .order_by("period_date", "id")
-        .values_list(
-            "period_date",
-            "type",
-            "amount",
-            "currency",
-            "platform",
-            "link__label",
-            "link__campaign",
-            "external_id",
-            "payout__external_id",
-            "note",
-        )
-    )
-    decimal_places = get_decimal_places_by_currency()
-    type_names = dict(CommissionType.choices)
-    file = tempfile.TemporaryFile("w+", encoding="utf-8", newline="")  # noqa: SIM115
-    # Without the mark, Excel reads the file in the system code page.
-    file.write(BYTE_ORDER_MARK)
-    writer = csv.writer(file)
-    writer.writerow(HEADER)
-    for period_date, commission_type, amount, currency, *texts in rows.iterator(chunk_size=5000):
-        platform, label, campaign, *references = map(_escape_formula, texts)
-        type_name = type_names[commission_type]
-        amount_text = _format_amount(amount, decimal_places[currency])
-        writer.writerow(
-            [period_date, type_name, platform, label, campaign, amount_text, currency, *references]
-        )
+    commissions = filter_commissions(partner=partner, period=period).order_by("period_date", "id")
+    sql, parameters = commissions.values_list(*COLUMNS.values()).query.sql_with_params()
+    query = connection.ops.compose_sql(sql, parameters)  # type: ignore[attr-defined]
+    file = tempfile.TemporaryFile()  # noqa: SIM115
+    # Without the byte order mark, Excel reads the file in the system code page.
+    file.write(codecs.BOM_UTF8 + f"{','.join(COLUMNS)}\n".encode())
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(f"COPY ({query}) TO STDOUT (FORMAT csv)") as rows,
+    ):
+        file.writelines(rows)
     file.seek(0)
     return file
 
 
-async def stream_file(file: IO[str]) -> AsyncIterator[str]:
+async def stream_file(file: IO[bytes]) -> AsyncIterator[bytes]:
     with file:
-        while chunk := file.read(CHUNK_LENGTH):
+        while chunk := file.read(CHUNK_SIZE):
             yield chunk
-
-
-def _escape_formula(text: str | None) -> str:
-    return f"'{text}" if text and text.startswith(FORMULA_PREFIXES) else text or ""
-
-
-def _format_amount(amount: Decimal, decimal_places: int) -> str:
-    """Drop trailing zeros, but keep the currency's own decimal places."""
-    integer_part, _, fraction = f"{amount:f}".partition(".")
-    fraction = fraction.rstrip("0").ljust(decimal_places, "0")
-    return f"{integer_part}.{fraction}" if fraction else integer_part

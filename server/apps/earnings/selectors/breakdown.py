@@ -5,11 +5,9 @@ from collections.abc import Callable, Hashable, Iterable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from fractions import Fraction
 from typing import Any, NamedTuple, TypeVar
 
-from django.db.models import F, QuerySet, Sum, TextChoices
-from django.db.models.functions import TruncMonth
+from django.db.models import DateField, F, Func, QuerySet, Sum, TextChoices
 
 from apps.core.money import allocate_total, round_amount
 from apps.core.periods import Granularity, Period
@@ -32,10 +30,17 @@ class GroupBy(TextChoices):
     LINK = "link"
 
 
+class MonthStart(Func):
+    """Unlike `TruncMonth`, needs no time zone conversion in PostgreSQL or in Python."""
+
+    template = "date_trunc('month', %(expressions)s::timestamp)::date"
+    output_field = DateField()
+
+
 class Cell(NamedTuple):
     bucket_start: date
     key: str
-    amount: Fraction
+    amount: Decimal
 
 
 @dataclass(frozen=True)
@@ -92,7 +97,7 @@ def get_breakdown(*, partner: Partner, period: Period, group_by: GroupBy) -> Bre
     currencies = []
     for currency, cells in _fetch_cells(commissions, period, group_by).items():
         places = decimal_places[currency]
-        total = round_amount(sum((cell.amount for cell in cells), Fraction()), places)
+        total = round_amount(sum((cell.amount for cell in cells), Decimal()), places)
         group_amounts = allocate_total(total, _sum_by(cells, lambda cell: cell.key), places)
         ranked_keys = sorted(group_amounts, key=lambda key: (-abs(group_amounts[key]), key))
         segment_keys = _select_segment_keys(ranked_keys)
@@ -101,7 +106,7 @@ def get_breakdown(*, partner: Partner, period: Period, group_by: GroupBy) -> Bre
             groups = _list_period_groups(series)
         else:
             groups = [Group(key, names.get(key, key), group_amounts[key]) for key in ranked_keys]
-        previous_total = previous_totals.get(currency, round_amount(Fraction(), places))
+        previous_total = previous_totals.get(currency, round_amount(Decimal(), places))
         currencies.append(
             CurrencyBreakdown(currency, total, previous_total, groups, segment_keys, series)
         )
@@ -115,13 +120,13 @@ def _fetch_cells(
     """Sum per currency, bucket and group. Grouping by period stacks its bars by type."""
     column = GroupBy.TYPE if group_by == GroupBy.PERIOD else group_by
     is_daily = period.granularity == Granularity.DAY
-    bucket = F("period_date") if is_daily else TruncMonth("period_date")
+    bucket = F("period_date") if is_daily else MonthStart("period_date")
     rows: Iterable[Any] = commissions.values_list("currency", bucket, column.value).annotate(
         Sum("amount")
     )
     cells = defaultdict(list)
     for currency, bucket_start, key, amount in rows:
-        cell = Cell(bucket_start, NO_LINK_KEY if key is None else str(key), Fraction(amount))
+        cell = Cell(bucket_start, NO_LINK_KEY if key is None else str(key), amount)
         cells[currency].append(cell)
     return cells
 
@@ -135,9 +140,9 @@ def _get_group_names(partner: Partner, group_by: GroupBy) -> dict[str, str]:
     return {}
 
 
-def _sum_by(cells: Iterable[Cell], get_key: Callable[[Cell], Key]) -> dict[Key, Fraction]:
+def _sum_by(cells: Iterable[Cell], get_key: Callable[[Cell], Key]) -> dict[Key, Decimal]:
     """Keys are in a fixed order, so equal remainders round the same way on every request."""
-    sums: dict[Key, Fraction] = defaultdict(Fraction)
+    sums: dict[Key, Decimal] = defaultdict(Decimal)
     for cell in cells:
         sums[get_key(cell)] += cell.amount
     return {key: sums[key] for key in sorted(sums, key=str)}
@@ -159,7 +164,7 @@ def _build_series(
         start: _sum_by(bucket_cells, lambda cell: cell.key if cell.key in segment_keys else None)
         for start, bucket_cells in cells_by_bucket.items()
     }
-    exact_totals = {start: sum(sums.values(), Fraction()) for start, sums in exact_sums.items()}
+    exact_totals = {start: sum(sums.values(), Decimal()) for start, sums in exact_sums.items()}
 
     series = []
     for start, bucket_total in allocate_total(total, exact_totals, places).items():

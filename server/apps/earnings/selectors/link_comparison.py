@@ -1,6 +1,6 @@
 from collections import defaultdict
 from dataclasses import dataclass
-from fractions import Fraction
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -27,7 +27,7 @@ def compare_links(*, partner: Partner, period: Period) -> LinkComparison:
     earnings_by_link: dict[UUID | None, list[Money]] = defaultdict(list)
     decimal_places = get_decimal_places_by_currency()
     sums = _sum_commissions_by_link(partner, period)
-    totals = {currency: sum(amounts.values(), Fraction()) for currency, amounts in sums.items()}
+    totals = {currency: sum(amounts.values(), Decimal()) for currency, amounts in sums.items()}
     currencies = sorted(totals, key=lambda currency: (-abs(totals[currency]), currency))
     for currency in currencies:
         places = decimal_places[currency]
@@ -52,10 +52,10 @@ def compare_links(*, partner: Partner, period: Period) -> LinkComparison:
 
 def _sum_commissions_by_link(
     partner: Partner, period: Period
-) -> dict[str, dict[UUID | None, Fraction]]:
+) -> dict[str, dict[UUID | None, Decimal]]:
     commissions = filter_commissions(partner=partner, period=period)
     rows = commissions.values_list("currency", "link").annotate(Sum("amount")).order_by("link_id")
-    sums: dict[str, dict[UUID | None, Fraction]] = defaultdict(dict)
+    sums: dict[str, dict[UUID | None, Decimal]] = defaultdict(dict)
     for currency, link_id, amount in rows:
-        sums[currency][link_id] = Fraction(amount)
+        sums[currency][link_id] = amount
     return sums
