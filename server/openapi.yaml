@@ -3,6 +3,168 @@ info:
   title: Tributary API
   version: 1.0.0
 paths:
+  /assistant/articles/{slug}:
+    get:
+      operationId: getHelpArticle
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpArticle'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /assistant/messages:
+    get:
+      operationId: listAssistantMessages
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - assistant
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessagePage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: sendAssistantMessage
+      description: Streams `status` and `delta` events, then one `done` or `error`
+        event.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A retry with the same key returns the row that the first request
+          created.
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/ReplyEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: clearAssistantMessages
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - assistant
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /assistant/suggestions:
+    get:
+      operationId: getAssistantSuggestions
+      description: Answers 403 `feature_unavailable` to every method unless `required_feature`
+        is enabled.
+      tags:
+      - suggestions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantSuggestions'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /auth/login:
     post:
       operationId: logInUser
@@ -1462,6 +1624,41 @@ components:
       - imageUrl
       - layout
       - name
+    ArticleCategory:
+      type: string
+      enum:
+      - onboarding
+      - commissions
+      - campaigns
+      - programme
+    AssistantSuggestions:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        suggestions:
+          type: array
+          items:
+            type: string
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantTopic'
+      required:
+      - suggestions
+      - topics
+    AssistantTopic:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        category:
+          $ref: '#/components/schemas/ArticleCategory'
+        questions:
+          type: array
+          items:
+            type: string
+      required:
+      - category
+      - questions
     Audience:
       type: string
       enum:
@@ -1557,6 +1754,67 @@ components:
       required:
       - amount
       - groupKey
+    ChatMessage:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/MessageRole'
+        text:
+          type: string
+        status:
+          $ref: '#/components/schemas/MessageStatus'
+        createdAt:
+          type: string
+          format: date-time
+        idempotencyKey:
+          type: string
+          nullable: true
+          description: The question’s key, on both the question and its reply.
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplyCard'
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplyAction'
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplySource'
+        suggestions:
+          type: array
+          items:
+            type: string
+      required:
+      - actions
+      - cards
+      - createdAt
+      - id
+      - idempotencyKey
+      - role
+      - sources
+      - status
+      - suggestions
+      - text
+    ChatMessagePage:
+      type: object
+      description: Subclasses add `results`.
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+      required:
+      - next
+      - results
     Commission:
       type: object
       description: The base of every input and output serializer.
@@ -1743,6 +2001,44 @@ components:
       - segmentKeys
       - series
       - total
+    EarningsCard:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        type:
+          type: string
+          enum:
+          - earnings
+        period:
+          $ref: '#/components/schemas/Period'
+        groupBy:
+          $ref: '#/components/schemas/GroupBy'
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/EarningsCardCurrency'
+      required:
+      - currencies
+      - groupBy
+      - period
+      - type
+    EarningsCardCurrency:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        currency:
+          type: string
+        total:
+          type: string
+          format: decimal
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakdownGroup'
+      required:
+      - currency
+      - groups
+      - total
     ErrorBody:
       type: object
       description: The base of every input and output serializer.
@@ -1795,6 +2091,24 @@ components:
       - lowestConversion
       - period
       - stages
+    FunnelCard:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        type:
+          type: string
+          enum:
+          - funnel
+        funnel:
+          $ref: '#/components/schemas/Funnel'
+        linkLabel:
+          type: string
+          nullable: true
+          description: Null means all links.
+      required:
+      - funnel
+      - linkLabel
+      - type
     FunnelStage:
       type: string
       enum:
@@ -1829,6 +2143,29 @@ components:
       - platform
       - period
       - link
+    HelpArticle:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        slug:
+          type: string
+        title:
+          type: string
+        category:
+          $ref: '#/components/schemas/ArticleCategory'
+        body:
+          type: string
+          description: In the same markup as a reply.
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplyAction'
+      required:
+      - actions
+      - body
+      - category
+      - slug
+      - title
     Invite:
       type: object
       description: The base of every input and output serializer.
@@ -2005,6 +2342,16 @@ components:
       - isDefault
       - label
       - url
+    MessageRole:
+      type: string
+      enum:
+      - user
+      - assistant
+    MessageStatus:
+      type: string
+      enum:
+      - complete
+      - partial
     Money:
       type: object
       description: The base of every input and output serializer.
@@ -2069,6 +2416,20 @@ components:
           maxLength: 40
       required:
       - label
+    NewMessageRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        context:
+          allOf:
+          - $ref: '#/components/schemas/QuestionContextRequest'
+          description: The filters or the payout of the screen that asks.
+      required:
+      - text
     NewPlanSwitchRequest:
       type: object
       description: The base of every input and output serializer.
@@ -2308,6 +2669,19 @@ components:
       - id
       - reference
       - status
+    PayoutCard:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        type:
+          type: string
+          enum:
+          - payout
+        payout:
+          $ref: '#/components/schemas/Payout'
+      required:
+      - payout
+      - type
     PayoutDetail:
       type: object
       description: The base of every input and output serializer.
@@ -2549,6 +2923,28 @@ components:
       required:
       - platform
       - token
+    QuestionContextRequest:
+      type: object
+      description: Leaves `period` out, in place of defaulting it, when the input
+        names none.
+      properties:
+        period:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+          description: 'Used without `from` and `to`. Default: 30 days.'
+        linkId:
+          type: string
+          format: uuid
+        payoutId:
+          type: string
+          format: uuid
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+          description: Inclusive. At most 366 days.
     RefreshTokenRequest:
       type: object
       description: The base of every input and output serializer.
@@ -2559,6 +2955,102 @@ components:
           maxLength: 1000
       required:
       - refreshToken
+    ReplyAction:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        screen:
+          $ref: '#/components/schemas/Screen'
+        label:
+          type: string
+        period:
+          allOf:
+          - $ref: '#/components/schemas/PeriodPreset'
+          nullable: true
+          description: The preset that covers `dates` today, if any.
+        dates:
+          allOf:
+          - $ref: '#/components/schemas/Period'
+          nullable: true
+        linkId:
+          type: string
+          format: uuid
+          nullable: true
+        groupBy:
+          allOf:
+          - $ref: '#/components/schemas/GroupBy'
+          nullable: true
+        payoutId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - dates
+      - groupBy
+      - label
+      - linkId
+      - payoutId
+      - period
+      - screen
+    ReplyCard:
+      oneOf:
+      - $ref: '#/components/schemas/FunnelCard'
+      - $ref: '#/components/schemas/EarningsCard'
+      - $ref: '#/components/schemas/PayoutCard'
+      - $ref: '#/components/schemas/TierCard'
+      discriminator:
+        propertyName: type
+        mapping:
+          funnel: '#/components/schemas/FunnelCard'
+          earnings: '#/components/schemas/EarningsCard'
+          payout: '#/components/schemas/PayoutCard'
+          tier: '#/components/schemas/TierCard'
+    ReplyDoneEvent:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        message:
+          $ref: '#/components/schemas/ChatMessage'
+        question:
+          $ref: '#/components/schemas/ChatMessage'
+      required:
+      - message
+      - question
+    ReplyErrorEvent:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
+    ReplyEvent:
+      oneOf:
+      - $ref: '#/components/schemas/ReplyTextEvent'
+      - $ref: '#/components/schemas/ReplyDoneEvent'
+      - $ref: '#/components/schemas/ReplyErrorEvent'
+    ReplySource:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        slug:
+          type: string
+        title:
+          type: string
+      required:
+      - slug
+      - title
+    ReplyTextEvent:
+      type: object
+      description: The data of a `status` or `delta` event.
+      properties:
+        text:
+          type: string
+      required:
+      - text
     RiskWarning:
       type: object
       description: The base of every input and output serializer.
@@ -2580,6 +3072,25 @@ components:
       - reviewDate
       - short
       - standard
+    Screen:
+      type: string
+      enum:
+      - home
+      - links
+      - link
+      - performance
+      - link_comparison
+      - earnings
+      - payouts
+      - payout
+      - plans
+      - tiers
+      - network
+      - content
+      - white_label
+      - sponsorship
+      - profile
+      - risk_disclosure
     Sponsorship:
       type: object
       description: The base of every input and output serializer.
@@ -2799,6 +3310,19 @@ components:
       - gold
       - platinum
       - platinum_plus
+    TierCard:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        type:
+          type: string
+          enum:
+          - tier
+        progress:
+          $ref: '#/components/schemas/TierProgress'
+      required:
+      - progress
+      - type
     TierOverview:
       type: object
       description: The base of every input and output serializer.

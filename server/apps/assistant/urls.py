@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.assistant import views
+
+MESSAGES_PATH = "assistant/messages"
+
+urlpatterns = [
+    path(MESSAGES_PATH, views.MessagesView.as_view()),
+    path("assistant/suggestions", views.SuggestionsView.as_view()),
+    path("assistant/articles/<slug:slug>", views.ArticleView.as_view()),
+]
