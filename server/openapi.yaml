@@ -3,6 +3,56 @@ info:
   title: Tributary API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Needs a fresh sign-in, or else is 403 `reauthentication_required`.
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /account/deletion-summary:
+    get:
+      operationId: getDeletionSummary
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - deletionSummary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionSummary'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /assistant/articles/{slug}:
     get:
       operationId: getHelpArticle
@@ -165,6 +215,58 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /auth/email/code:
+    post:
+      operationId: requestEmailCode
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/email/verify:
+    post:
+      operationId: verifyEmail
+      description: For routes that also serve a user who has not onboarded.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailedCodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /auth/login:
     post:
       operationId: logInUser
@@ -210,6 +312,259 @@ paths:
             schema:
               $ref: '#/components/schemas/RefreshTokenRequest'
         required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/oauth/{provider}:
+    post:
+      operationId: startOauth
+      description: Returns the address that the app opens in the system browser.
+      parameters:
+      - in: path
+        name: provider
+        schema:
+          type: string
+          enum:
+          - apple
+          - facebook
+          - google
+        required: true
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OAuthStartRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Authorization'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/oauth/{provider}/token:
+    post:
+      operationId: exchangeOauthCode
+      description: Has no authenticator, so an expired Bearer header cannot fail the
+        request.
+      parameters:
+      - in: path
+        name: provider
+        schema:
+          type: string
+          enum:
+          - apple
+          - facebook
+          - google
+        required: true
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OAuthCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/password:
+    put:
+      operationId: changePassword
+      description: Ends every other session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/password/code:
+    post:
+      operationId: requestPasswordReset
+      description: Answers 202 whether or not the address has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/password/reset:
+    post:
+      operationId: resetPassword
+      description: Ends every session and starts a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/providers:
+    get:
+      operationId: listProviders
+      description: The sign-in providers that have credentials on this server.
+      tags:
+      - providers
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProviderList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/reauthenticate/oauth:
+    post:
+      operationId: reauthenticateWithOauth
+      description: Satisfies `reauthentication_required` for this session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OAuthReauthenticationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /auth/reauthenticate/password:
+    post:
+      operationId: reauthenticateWithPassword
+      description: Satisfies `reauthentication_required` for this session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - jwtAuth: []
       responses:
         '204':
           description: No response body
@@ -1556,6 +1911,19 @@ components:
       properties:
         email:
           type: string
+          description: Empty when the sign-in provider supplied none.
+        emailVerified:
+          type: boolean
+        hasPassword:
+          type: boolean
+        providers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Provider'
+        suggestedName:
+          type: string
+          nullable: true
+          description: From the sign-in provider.
         partner:
           allOf:
           - $ref: '#/components/schemas/Partner'
@@ -1570,10 +1938,14 @@ components:
           $ref: '#/components/schemas/Programme'
       required:
       - email
+      - emailVerified
       - enabledFeatures
+      - hasPassword
       - partner
       - programme
+      - providers
       - riskWarning
+      - suggestedName
     AppCatalogue:
       type: object
       description: The base of every input and output serializer.
@@ -1669,6 +2041,14 @@ components:
       - educator
       - advisor
       - master_partner
+    Authorization:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        authorizationUrl:
+          type: string
+      required:
+      - authorizationUrl
     Balance:
       type: object
       description: The base of every input and output serializer.
@@ -2001,6 +2381,21 @@ components:
       - segmentKeys
       - series
       - total
+    DeletionSummary:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        partner:
+          allOf:
+          - $ref: '#/components/schemas/PartnerDeletionSummary'
+          nullable: true
+        loginRetentionDays:
+          type: integer
+          nullable: true
+          description: Null when the login is erased at once.
+      required:
+      - loginRetentionDays
+      - partner
     EarningsCard:
       type: object
       description: The base of every input and output serializer.
@@ -2039,6 +2434,17 @@ components:
       - currency
       - groups
       - total
+    EmailRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     ErrorBody:
       type: object
       description: The base of every input and output serializer.
@@ -2342,6 +2748,15 @@ components:
       - isDefault
       - label
       - url
+    MailedCodeRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
     MessageRole:
       type: string
       enum:
@@ -2531,6 +2946,59 @@ components:
       required:
       - payouts
       - requests
+    OAuthCodeRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 100
+        codeVerifier:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._~-]{43,128}$
+      required:
+      - code
+      - codeVerifier
+    OAuthIntent:
+      type: string
+      enum:
+      - sign_in
+      - reauthenticate
+    OAuthReauthenticationRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 100
+        codeVerifier:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._~-]{43,128}$
+        provider:
+          $ref: '#/components/schemas/Provider'
+      required:
+      - code
+      - codeVerifier
+      - provider
+    OAuthStartRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        codeChallenge:
+          type: string
+          minLength: 1
+          description: PKCE, S256.
+          pattern: ^[A-Za-z0-9_-]{43}$
+        intent:
+          allOf:
+          - $ref: '#/components/schemas/OAuthIntent'
+          default: sign_in
+      required:
+      - codeChallenge
     Partner:
       type: object
       description: The base of every input and output serializer.
@@ -2601,6 +3069,31 @@ components:
       - tier
       - tierPoints
       - tierProgress
+    PartnerDeletionSummary:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        linkCount:
+          type: integer
+        subPartnerCount:
+          type: integer
+        pendingPayoutCount:
+          type: integer
+        pendingPayoutTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        unpaidEarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+          description: Earned and not yet in a payout.
+      required:
+      - linkCount
+      - pendingPayoutCount
+      - pendingPayoutTotals
+      - subPartnerCount
+      - unpaidEarnings
     PartnerRole:
       type: string
       enum:
@@ -2612,6 +3105,51 @@ components:
       - active
       - under_review
       - suspended
+    PasswordChangeRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
+    PasswordRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+    PasswordResetRequest:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - email
+      - password
     PatchedLinkChangesRequest:
       type: object
       description: The base of every input and output serializer.
@@ -2889,6 +3427,11 @@ components:
           minimum: 1
         notificationSettings:
           $ref: '#/components/schemas/NotificationChangesRequest'
+        creditAccountId:
+          type: string
+          minLength: 1
+          description: A change needs a fresh sign-in, or else is 403 `reauthentication_required`.
+          maxLength: 40
     Programme:
       type: object
       description: The base of every input and output serializer.
@@ -2905,6 +3448,22 @@ components:
       - currentDate
       - supportEmail
       - timeZone
+    Provider:
+      type: string
+      enum:
+      - google
+      - apple
+      - facebook
+    ProviderList:
+      type: object
+      description: The base of every input and output serializer.
+      properties:
+        providers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Provider'
+      required:
+      - providers
     PushPlatform:
       type: string
       enum:

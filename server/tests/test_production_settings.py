@@ -9,6 +9,8 @@ from django.conf import settings
 
 VALID_ENVIRONMENT = {
     "DATABASE_URL": "postgres:///unused",
+    "DEFAULT_FROM_EMAIL": "partners@example.com",
+    "EMAIL_URL": "dummymail://",
     "JWT_SIGNING_KEY": "0123456789abcdef" * 4,
     "LANDING_URL": "https://broker.example/open?lang=en",
     "PUBLIC_URL": "https://partners.example.com/",

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.server.mail import views
+
+urlpatterns = [path("messages", views.list_messages)]

@@ -1,10 +1,15 @@
+import re
+
 from django_countries import countries
 from rest_framework import serializers
 
+from apps.accounts.models import Provider
+from apps.accounts.serializers import CredentialsSerializer, EmailSerializer, MailedCodeSerializer
 from apps.compliance.models import Feature
 from apps.compliance.serializers import RiskWarningSerializer
-from apps.core.serializers import Serializer, SingleLineField, create_enum_field
+from apps.core.serializers import MoneySerializer, Serializer, SingleLineField, create_enum_field
 from apps.partners.models import (
+    MAX_CREDIT_ACCOUNT_ID_LENGTH,
     MAX_DISPLAY_NAME_LENGTH,
     Audience,
     PartnerRole,
@@ -54,7 +59,11 @@ class ProgrammeSerializer(Serializer):
 
 
 class AccountSerializer(Serializer):
-    email = serializers.CharField()
+    email = serializers.CharField(help_text="Empty when the sign-in provider supplied none.")
+    email_verified = serializers.BooleanField()
+    has_password = serializers.BooleanField()
+    providers = serializers.ListField(child=create_enum_field(Provider))
+    suggested_name = serializers.CharField(allow_null=True, help_text="From the sign-in provider.")
     partner = PartnerSerializer(allow_null=True)
     enabled_features = serializers.ListField(child=create_enum_field(Feature))
     risk_warning = RiskWarningSerializer()
@@ -70,6 +79,11 @@ class ProfileChangesSerializer(Serializer):
     )
     risk_disclosure_version = serializers.IntegerField(min_value=1, max_value=10000, required=False)
     notification_settings = NotificationChangesSerializer(required=False)
+    credit_account_id = serializers.CharField(
+        max_length=MAX_CREDIT_ACCOUNT_ID_LENGTH,
+        required=False,
+        help_text="A change needs a fresh sign-in, or else is 403 `reauthentication_required`.",
+    )
 
     def validate_country(self, country: str) -> str:
         if country.upper() not in countries:
@@ -78,3 +92,33 @@ class ProfileChangesSerializer(Serializer):
 
     def validate_invite_code(self, invite_code: str | None) -> str:
         return invite_code or ""
+
+    def validate_credit_account_id(self, typed_id: str) -> str:
+        account_id = "".join(typed_id.split())
+        if not re.fullmatch(r"[A-Za-z0-9][A-Za-z0-9-]{3,}", account_id):
+            message = "An account ID has at least 4 letters or digits, and no symbols but dashes."
+            raise serializers.ValidationError(message, "invalid")
+        return account_id.upper()
+
+
+class PasswordResetSerializer(CredentialsSerializer, MailedCodeSerializer):
+    pass
+
+
+class WebDeletionSerializer(EmailSerializer, MailedCodeSerializer):
+    pass
+
+
+class PartnerDeletionSummarySerializer(Serializer):
+    link_count = serializers.IntegerField()
+    sub_partner_count = serializers.IntegerField()
+    pending_payout_count = serializers.IntegerField()
+    pending_payout_totals = MoneySerializer(many=True)
+    unpaid_earnings = MoneySerializer(many=True, help_text="Earned and not yet in a payout.")
+
+
+class DeletionSummarySerializer(Serializer):
+    partner = PartnerDeletionSummarySerializer(allow_null=True)
+    login_retention_days = serializers.IntegerField(
+        allow_null=True, help_text="Null when the login is erased at once."
+    )

@@ -13,7 +13,7 @@ class SessionJWTAuthentication(JWTAuthentication):
 
     def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
         try:
-            return User.objects.get(sessions__id=validated_token[SESSION_CLAIM], is_active=True)
+            return User.objects.filter_app_users().get(sessions__id=validated_token[SESSION_CLAIM])
         except (KeyError, User.DoesNotExist) as error:
             raise AuthenticationFailed from error
 

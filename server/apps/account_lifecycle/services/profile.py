@@ -1,26 +1,33 @@
 from typing import Any
+from uuid import UUID
 
 from django.db import transaction
 
 from apps.account_lifecycle.services.onboarding import onboard_partner
 from apps.accounts.models import User
+from apps.accounts.services.logins import lock_user
+from apps.accounts.services.mail import queue_notice
+from apps.accounts.services.sessions import require_fresh_sign_in
 from apps.compliance.services import acknowledge_disclosure
 from apps.core.codes import normalize_base32_code
 from apps.core.errors import RuleError
 from apps.partners.models import Partner
-from apps.partners.selectors import find_partner
+from apps.partners.selectors import find_partner, get_programme
 from apps.partners.services import lock_partner
 
 REQUIRED_ONBOARDING_FIELDS = ("display_name", "country", "audience", "risk_disclosure_version")
 
 
 @transaction.atomic
-def save_profile(*, user: User, changes: dict[str, Any]) -> None:
+def save_profile(*, user: User, session_id: UUID, changes: dict[str, Any]) -> None:
     """Onboard `user` on the first call, then apply only the fields in `changes`."""
     # The lock makes a repeated first call wait for the partner that the other one creates.
-    User.objects.select_for_update(no_key=True).get(id=user.id)
-    partner = find_partner(user=user) or _onboard_from_changes(user, changes)
-    _apply_changes(lock_partner(partner=partner), changes)
+    lock_user(user=user)
+    partner = lock_partner(partner=find_partner(user=user) or _onboard_from_changes(user, changes))
+    _apply_changes(partner, changes)
+    if changes.get("credit_account_id", partner.credit_account_id) != partner.credit_account_id:
+        require_fresh_sign_in(session_id=session_id)
+        _change_trading_account(user, partner, changes["credit_account_id"])
 
 
 def _onboard_from_changes(user: User, changes: dict[str, Any]) -> Partner:
@@ -41,6 +48,21 @@ def _apply_changes(partner: Partner, changes: dict[str, Any]) -> None:
     partner.save()
     if "risk_disclosure_version" in changes:
         acknowledge_disclosure(partner=partner, version=changes["risk_disclosure_version"])
+
+
+def _change_trading_account(user: User, partner: Partner, account_id: str) -> None:
+    partner.credit_account_id = account_id
+    partner.save(update_fields=["credit_account_id"])
+    support = get_programme().support_email or "support"
+    queue_notice(
+        user=user,
+        subject="Your trading account was changed",
+        paragraphs=[
+            f"Your commissions now go to the trading account ending in {account_id[-4:]}.",
+            "If this wasn’t you, reset your password from the sign-in screen and contact "
+            f"{support} straight away.",
+        ],
+    )
 
 
 def _reject_fixed_field_changes(partner: Partner, changes: dict[str, Any]) -> None:

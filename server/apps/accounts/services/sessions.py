@@ -1,6 +1,6 @@
-import uuid
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.utils import timezone
@@ -9,9 +9,10 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from apps.accounts.authentication import SESSION_CLAIM
 from apps.accounts.models import AuthSession, User
-from apps.core.errors import SessionExpiredError
+from apps.core.errors import ForbiddenError, SessionExpiredError
 
 CONCURRENT_REFRESH_WINDOW = timedelta(seconds=30)
+FRESH_SIGN_IN_WINDOW = timedelta(minutes=15)
 
 
 @dataclass(frozen=True)
@@ -35,7 +36,8 @@ def refresh_session(*, refresh_token: str) -> TokenPair:
     token = _decode_refresh_token(refresh_token)
     with transaction.atomic():
         sessions = AuthSession.objects.select_for_update(of=["self"])
-        session = sessions.filter(id=token[SESSION_CLAIM], user__is_active=True).first()
+        app_users = User.objects.filter_app_users()
+        session = sessions.filter(id=token[SESSION_CLAIM], user__in=app_users).first()
         if session is None:
             raise SessionExpiredError
         if token["jti"] == session.current_jti:
@@ -54,6 +56,17 @@ def end_session(*, refresh_token: str) -> None:
     AuthSession.objects.filter(id=_decode_refresh_token(refresh_token)[SESSION_CLAIM]).delete()
 
 
+def record_reauthentication(*, session_id: UUID) -> None:
+    AuthSession.objects.filter(id=session_id).update(authenticated_at=timezone.now())
+
+
+def require_fresh_sign_in(*, session_id: UUID) -> None:
+    """Refuse unless the session's user proved their identity within `FRESH_SIGN_IN_WINDOW`."""
+    earliest_time = timezone.now() - FRESH_SIGN_IN_WINDOW
+    if not AuthSession.objects.filter(id=session_id, authenticated_at__gte=earliest_time).exists():
+        raise ForbiddenError(code="reauthentication_required", message="Confirm it’s you first.")
+
+
 def _decode_refresh_token(refresh_token: str) -> RefreshToken:
     try:
         return RefreshToken(refresh_token)  # type: ignore[arg-type]
@@ -62,7 +75,7 @@ def _decode_refresh_token(refresh_token: str) -> RefreshToken:
 
 
 def _rotate_session(session: AuthSession) -> None:
-    session.current_jti = uuid.uuid4().hex
+    session.current_jti = uuid4().hex
     session.rotated_at = timezone.now()
     session.expires_at = session.rotated_at + RefreshToken.lifetime
     session.save()
