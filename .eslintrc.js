@@ -54,7 +54,7 @@ const MISSING_PROPERTIES = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['server', 'android', 'ios', '.tmp'],
+  ignorePatterns: ['src/data/api/generated', 'server', 'android', 'ios', '.tmp'],
   rules: {
     'no-console': 'error',
     'no-void': ['error', { allowAsStatement: true }],

@@ -6,8 +6,7 @@ export interface PickedImage {
 }
 
 export type PickImageResult =
-  | { status: 'picked'; image: PickedImage }
-  | { status: 'cancelled' | 'denied' | 'failed' };
+  { status: 'picked'; image: PickedImage } | { status: 'cancelled' | 'denied' | 'failed' };
 
 export interface ImagePicker {
   pickImage(): Promise<PickImageResult>;

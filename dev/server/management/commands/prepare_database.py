@@ -17,13 +17,16 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("--reset", action="store_true", help="Drop the database first.")
+        parser.add_argument(
+            "--without-partners", action="store_true", help="Seed only the operator's data."
+        )
 
-    def handle(self, *args: Any, reset: bool, **options: Any) -> None:
+    def handle(self, *args: Any, reset: bool, without_partners: bool, **options: Any) -> None:
         create_database(reset=reset)
         call_command("migrate", verbosity=0)
         if not User.objects.filter(email=TEST_LOGINS["operatorEmail"]).exists():
             self.stdout.write("Seeding the database")
-            seed_database()
+            seed_database(logins=[] if without_partners else TEST_LOGINS["partners"])
 
 
 def create_database(*, reset: bool) -> None:
@@ -44,9 +47,9 @@ def create_database(*, reset: bool) -> None:
 
 
 @transaction.atomic
-def seed_database() -> None:
+def seed_database(*, logins: list[dict[str, str]]) -> None:
     User.objects.create_superuser(TEST_LOGINS["operatorEmail"], PASSWORD)
     seed_programme()
     seed_toolkit_catalogue()
-    for login in TEST_LOGINS["partners"]:
+    for login in logins:
         create_persona(login["persona"], login["email"])

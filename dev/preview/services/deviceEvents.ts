@@ -1,0 +1,3 @@
+import type { DeviceEvent } from '../controls';
+
+export const deviceEvents: DeviceEvent[] = [];

@@ -1,0 +1,4 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const SKELETON_DELAY_MS = 400;
+export const RECONNECT_INTERVAL_MS = 5_000;
+export const ANIMATION_DURATION_MS = 220;

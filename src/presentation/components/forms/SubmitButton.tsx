@@ -1,0 +1,39 @@
+import type { ComponentProps } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../redux/hooks';
+import { Button, Notice } from '../common';
+
+type Props<Values extends FieldValues> = ComponentProps<typeof Button> & {
+  control: Control<Values>;
+  /** For forms before sign-in, where a retry is the only way to learn that the server is back. */
+  isEnabledOffline?: boolean;
+};
+
+/** A form's main button, below the error that belongs to no field or the offline notice. */
+export const SubmitButton = <Values extends FieldValues>({
+  control,
+  isEnabledOffline,
+  ...button
+}: Props<Values>) => {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control });
+  const isBlocked = useIsOffline() && !isEnabledOffline;
+  const errorMessage = errors.root?.message;
+  return (
+    <>
+      {isBlocked && (
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          title={t('common.offline.title')}
+          message={t('common.offline.form')}
+        />
+      )}
+      {!isBlocked && errorMessage !== undefined && (
+        <Notice tone="danger" icon="circle-alert" message={errorMessage} />
+      )}
+      <Button {...button} isLoading={isSubmitting} disabled={isBlocked || button.disabled} />
+    </>
+  );
+};

@@ -1,0 +1,11 @@
+export { Checkbox } from './Checkbox';
+export { DateField } from './DateField';
+export { DiscardGuard } from './DiscardGuard';
+export { FieldButton } from './FieldButton';
+export { FieldError, FieldFrame } from './FieldFrame';
+export { PasswordField } from './PasswordField';
+export { RadioCard } from './RadioCard';
+export { SearchField } from './SearchField';
+export { SelectField } from './SelectField';
+export { SubmitButton } from './SubmitButton';
+export { TextField } from './TextField';

@@ -1,0 +1,27 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Kpis } from '../../../data/api';
+import { formatCount, getChangePercent } from '../../../domain/numbers';
+import { Row, StatTile } from '../common';
+
+export const ClientTiles: FC<{ kpis: Kpis; onPress?(): void }> = ({ kpis, onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <StatTile
+        label={t('common.kpis.activeClients')}
+        value={formatCount(kpis.activeClientCount)}
+        onPress={onPress}
+      />
+      <StatTile
+        label={t('common.kpis.firstTimeTraders')}
+        value={formatCount(kpis.firstTimeTraderCount)}
+        changePercent={getChangePercent(
+          kpis.firstTimeTraderCount,
+          kpis.previousPeriod.firstTimeTraderCount,
+        )}
+        onPress={onPress}
+      />
+    </Row>
+  );
+};

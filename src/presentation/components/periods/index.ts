@@ -1,0 +1,3 @@
+export { CustomPeriodSheet } from './CustomPeriodSheet';
+export { PeriodPicker } from './PeriodPicker';
+export { getPeriodOption, type PeriodSelection } from './periodSelection';

@@ -1,0 +1,2 @@
+export { placeholderStyle, QueryView } from './QueryView';
+export { StaleDataNotice } from './StaleDataNotice';

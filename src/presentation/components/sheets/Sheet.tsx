@@ -1,0 +1,16 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { FC, PropsWithChildren } from 'react';
+import { Column } from '../common';
+import { SheetFrame, SheetHeader, useSheetPadding, type SheetProps } from './SheetFrame';
+
+/** Its content renders at the root, outside the screen's route context. */
+export const Sheet: FC<PropsWithChildren<SheetProps>> = ({ title, isOpen, onClose, children }) => (
+  <SheetFrame isOpen={isOpen} onClose={onClose}>
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <Column role="dialog" aria-modal aria-label={title} style={useSheetPadding()}>
+        <SheetHeader title={title} onClose={onClose} />
+        {children}
+      </Column>
+    </BottomSheetScrollView>
+  </SheetFrame>
+);

@@ -1,0 +1,2 @@
+export { CardsSkeleton, RowsSkeleton, TilesSkeleton } from './shapes';
+export { Skeleton, SkeletonBlock } from './Skeleton';

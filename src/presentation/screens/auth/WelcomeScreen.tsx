@@ -1,0 +1,73 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StreamsIllustration } from '../../components/auth/StreamsIllustration';
+import { Button, Column, Gradient, Logo, Notice, Row, Text } from '../../components/common';
+import { RiskFooter } from '../../components/compliance/RiskFooter';
+import { useAppSelector } from '../../redux/hooks';
+import { brandColors, createStyleHook, GAP, radius } from '../../theme';
+
+export const WelcomeScreen: FC = () => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const hasSessionExpired = useAppSelector(state => state.session.hasExpired);
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      <View style={[styles.hero, { paddingTop: insets.top + 28 }]}>
+        <Gradient colors={brandColors.gradient} />
+        <Column style={styles.heroText}>
+          <Row gap={8} style={styles.brand}>
+            <Logo size={36} color={brandColors.onGradient} />
+            <Text variant="metric" color="onGradient">
+              {t('common.appName')}
+            </Text>
+          </Row>
+          <Text role="heading" variant="title" color="onGradient" style={styles.headline}>
+            {t('auth.welcome.headline')}
+          </Text>
+          <Text color="onGradientSecondary">{t('auth.welcome.tagline')}</Text>
+        </Column>
+        <View style={styles.illustration}>
+          <View style={styles.illustrationBounds}>
+            <StreamsIllustration />
+          </View>
+        </View>
+      </View>
+      <Column gap={10} style={[styles.actions, { paddingBottom: insets.bottom + GAP }]}>
+        {hasSessionExpired && <Notice message={t('auth.welcome.sessionExpired')} />}
+        <Button
+          icon="mail"
+          label={t('auth.welcome.continueWithEmail')}
+          onPress={() => navigation.navigate('EmailAuth')}
+        />
+        <View style={styles.footer}>
+          <RiskFooter />
+        </View>
+      </Column>
+    </ScrollView>
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, paddingBottom: radius.sheet, backgroundColor: brandColors.gradient[0] },
+  heroText: { paddingHorizontal: 24 },
+  brand: { marginBottom: 32 },
+  headline: { fontSize: 30, lineHeight: 38, letterSpacing: -0.8 },
+  illustration: { flexGrow: 1, minHeight: 90 },
+  illustrationBounds: { position: 'absolute', inset: 0 },
+  actions: {
+    marginTop: -radius.sheet,
+    paddingHorizontal: 20,
+    paddingTop: 24,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  footer: { marginTop: 8 },
+}));
