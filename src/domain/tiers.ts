@@ -9,3 +9,8 @@ export const getTierFraction = ({ points, current, next }: TierProgress): number
   next
     ? Math.max(points - current.minPoints, 0) / Math.max(next.minPoints - current.minPoints, 1)
     : 1;
+
+const TIERS_ASCENDING = ['bronze', 'silver', 'gold', 'platinum', 'platinum_plus'];
+
+/** Returns -1 for a value that is not a tier. */
+export const getTierRank = (tier: string): number => TIERS_ASCENDING.indexOf(tier);

@@ -1,3 +1,5 @@
+import { PlansScreen } from '../../screens/plans/PlansScreen';
+import { TiersScreen } from '../../screens/tiers/TiersScreen';
 import type { StackRoute, TabRoute } from '../types';
 
 export type ProgrammeParams = {
@@ -7,4 +9,7 @@ export type ProgrammeParams = {
 
 export const networkTabs: TabRoute[] = [];
 
-export const programmeRoutes: StackRoute[] = [];
+export const programmeRoutes: StackRoute[] = [
+  { name: 'Plans', component: PlansScreen, features: ['plan_switch'] },
+  { name: 'Tiers', component: TiersScreen },
+];
