@@ -46,7 +46,4 @@ DEFAULTS = {
             "token_uri": f"{STAND_IN_URL}/fcm/token",
         }
     ),
-    "LOG_FORMAT": "text",
-    "LOG_LEVEL": "warning",
-    "SERVE_STATIC_FILES": "false",
 }

@@ -1,5 +1,3 @@
-# django-stubs makes this module depend on every installed app's models, some of them untyped.
-# mypy: disable-error-code="import-untyped"
 from django.apps import AppConfig
 from django.conf import settings
 

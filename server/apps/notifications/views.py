@@ -1,12 +1,7 @@
-from typing import cast
-from uuid import UUID
-
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework_simplejwt.tokens import Token
 
-from apps.accounts.authentication import SESSION_CLAIM
 from apps.accounts.base_views import UserAPIView
 from apps.core.schema import document_operation
 from apps.notifications.serializers import PushTokenSerializer
@@ -14,10 +9,6 @@ from apps.notifications.services.tokens import register_push_token, unregister_p
 
 
 class PushTokenView(UserAPIView):
-    @property
-    def session_id(self) -> UUID:
-        return UUID(cast(Token, self.request.auth)[SESSION_CLAIM])
-
     @document_operation(
         "registerPushToken", tags=["push"], request=PushTokenSerializer, response=None, status=204
     )
