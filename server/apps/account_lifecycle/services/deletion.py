@@ -8,6 +8,7 @@ from apps.accounts.selectors import is_login_retained_on_deletion
 from apps.accounts.services.codes import consume_code
 from apps.accounts.services.logins import delete_login, lock_user
 from apps.accounts.services.mail import queue_notice
+from apps.assistant.models import ChatMessage
 from apps.compliance.models import DisclosureAcknowledgement
 from apps.earnings.models import Commission, Payout
 from apps.notifications.services.tokens import delete_push_data
@@ -48,6 +49,7 @@ def _delete_partner_data(partner: Partner) -> None:
         )
     delete_toolkit_data(partner=partner)
     delete_push_data(partner=partner)
+    ChatMessage.objects.filter(partner=partner).delete()
     DisclosureAcknowledgement.objects.filter(partner=partner).delete()
     _anonymize_operator_records(partner)
     partner.sub_partners.update(master=None)

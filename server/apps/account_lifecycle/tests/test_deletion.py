@@ -12,11 +12,14 @@ from django.utils import timezone
 from apps.account_lifecycle.tests.test_onboarding import PROFILE
 from apps.accounts.models import AuthSession
 from apps.accounts.tests.helpers import create_client_from_tokens, log_in
+from apps.assistant.models import ChatMessage
 from apps.compliance.models import DisclosureAcknowledgement
+from apps.core.errors import SessionExpiredError
 from apps.earnings.models import Commission, Payout
 from apps.notifications.models import PushDelivery, PushToken, StatusChange
 from apps.partners.models import Partner
 from apps.referrals.models import FunnelEvent, ReferralLink
+from apps.referrals.services import create_link
 from apps.toolkit.models import SavedContent, SponsorshipRequest, WhiteLabelRequest
 from apps.toolkit.tests.factories import (
     ContentItemFactory,
@@ -36,6 +39,9 @@ from tests.factories import (
 NAME = "Amara Okafor"
 
 DELETED_ROW_FACTORIES = {
+    ChatMessage: lambda partner: ChatMessage.objects.create(
+        partner=partner, role="user", text=NAME
+    ),
     DisclosureAcknowledgement: lambda partner: DisclosureAcknowledgement.objects.create(
         partner=partner, version=1
     ),
@@ -161,6 +167,13 @@ def test_onboarding_again_creates_a_partner_without_the_old_links(api, partner):
     assert new_api.get("/me").json()["partner"] is None
     assert new_api.put("/me", PROFILE).json()["partner"]["id"] != str(partner.id)
     assert [link["label"] for link in new_api.get("/links").json()["results"]] == ["Main link"]
+
+
+def test_write_that_waited_for_the_deletion_is_refused(api, partner):
+    api.delete("/account")
+
+    with pytest.raises(SessionExpiredError):
+        create_link(partner=partner, label=NAME)
 
 
 def test_deletion_needs_a_fresh_sign_in(api):
