@@ -1,6 +1,9 @@
 import logging
+from unittest.mock import AsyncMock
 
 import pytest
+
+from apps.core.consumer_log import ConsumerRequestLogger
 
 
 @pytest.fixture(autouse=True)
@@ -36,3 +39,16 @@ def test_log_omits_query_string_headers_and_body(anonymous_api, caplog):
 
     assert "POST /auth/login" in caplog.text
     assert "secret-" not in caplog.text
+
+
+async def test_consumer_gets_a_request_id_and_a_log_line(caplog):
+    async def respond(scope, receive, send):
+        await send({"type": "http.response.start", "status": 202, "headers": []})
+
+    send = AsyncMock()
+
+    await ConsumerRequestLogger(respond)({"method": "POST", "path": "/stream"}, AsyncMock(), send)
+
+    event = find_request_event(caplog)
+    assert (event["request"], event["code"]) == ("POST /stream", 202)
+    assert send.call_args.args[0]["headers"] == [(b"x-request-id", event["request_id"].encode())]
