@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import type { Breakdown, BreakdownBucket } from '../../../data/api';
 import { formatDate, formatDateRange } from '../../../domain/dates';
 import { formatMoney, ZERO_MONEY } from '../../../domain/money';
 import { formatChange, getChangePercent } from '../../../domain/numbers';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { brandColors, radius } from '../../theme';
 import { Sparkline } from '../charts/Sparkline';
 import { AnimatedMoney, GradientCard, Icon, Row, Text } from '../common';
@@ -19,7 +19,7 @@ const listRunningTotals = (series: BreakdownBucket[]): number[] => {
 
 export const MonthEarningsCard: FC<{ breakdown: Breakdown }> = ({ breakdown }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { period, previousPeriod, currencies } = breakdown;
   const [mainMoney = ZERO_MONEY, ...otherMoney] = currencies.map(({ currency, total }) => ({
     currency,
@@ -37,12 +37,7 @@ export const MonthEarningsCard: FC<{ breakdown: Breakdown }> = ({ breakdown }) =
   return (
     <GradientCard
       style={styles.card}
-      onPress={() =>
-        navigation.navigate('Tabs', {
-          screen: 'Earnings',
-          params: { period: { period: 'this_month' } },
-        })
-      }
+      onPress={() => openTab('Earnings', { period: { period: 'this_month' } })}
     >
       {main && (
         <View style={styles.sparkline}>

@@ -1,3 +1,6 @@
+import { LinkDetailScreen } from '../../screens/links/LinkDetailScreen';
+import { LinkFormScreen } from '../../screens/links/LinkFormScreen';
+import { LinksScreen } from '../../screens/links/LinksScreen';
 import type { StackRoute, TabRoute } from '../types';
 
 export type LinkParams = {
@@ -6,6 +9,11 @@ export type LinkParams = {
   LinkForm: { linkId: string } | undefined;
 };
 
-export const linkTabs: TabRoute[] = [];
+export const linkTabs: TabRoute[] = [
+  { name: 'Links', component: LinksScreen, icon: 'link', features: ['link_sharing'] },
+];
 
-export const linkRoutes: StackRoute[] = [];
+export const linkRoutes: StackRoute[] = [
+  { name: 'LinkDetail', component: LinkDetailScreen, features: ['link_sharing'] },
+  { name: 'LinkForm', component: LinkFormScreen, features: ['link_sharing'] },
+];

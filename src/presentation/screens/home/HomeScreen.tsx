@@ -16,6 +16,7 @@ import { QueryView } from '../../components/query';
 import { SkeletonBlock, TilesSkeleton } from '../../components/skeletons';
 import { useAccountQuery, usePartner } from '../../hooks/useAccount';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useTabPrefetch } from '../../hooks/useTabPrefetch';
 import { radius } from '../../theme';
 
@@ -24,6 +25,7 @@ const THIS_MONTH = { period: 'this_month' } as const;
 export const HomeScreen: FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const partner = usePartner();
   const accountQuery = useAccountQuery();
   const earningsQuery = useCachedQuery('getCommissions', { ...THIS_MONTH, groupBy: 'type' });
@@ -60,7 +62,7 @@ export const HomeScreen: FC = () => {
           {kpis => (
             <ClientTiles
               kpis={kpis}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Performance' })}
+              onPress={() => openTab('Performance', { period: THIS_MONTH })}
             />
           )}
         </QueryView>
