@@ -48,3 +48,8 @@ textarea {
   padding-top: 47px !important;
   padding-bottom: 30px !important;
 }
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}

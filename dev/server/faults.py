@@ -15,6 +15,7 @@ Send = Callable[[Message], Awaitable[None]]
 Receive = Callable[[], Awaitable[Message]]
 
 SCOPE_COOKIE = "faultScope"
+DELTA_EVENT = b"event: delta"
 
 
 @dataclass
@@ -22,10 +23,11 @@ class Fault:
     """Applies to requests whose path starts with `path` and that carry the same scope cookie.
 
     `lose_response` runs the request and then answers 503. `cut_stream` closes the response after
-    `delta_count` delta events. `remaining_count` limits how many requests fail.
+    `delta_count` delta events, and `slow_stream` waits `delay_ms` before each.
+    `remaining_count` limits how many requests fail.
     """
 
-    kind: Literal["delay", "401", "422", "503", "lose_response", "cut_stream"]
+    kind: Literal["delay", "401", "422", "503", "lose_response", "cut_stream", "slow_stream"]
     scope: str | None
     path: str = "/"
     method: str | None = None
@@ -55,6 +57,8 @@ class FaultInjector:
             await self.application(scope, receive, send)
         elif fault.kind == "cut_stream":
             await self.application(scope, receive, _cut_after_deltas(send, fault.delta_count))
+        elif fault.kind == "slow_stream":
+            await self.application(scope, receive, _delay_deltas(send, fault.delay_ms))
         elif fault.kind == "lose_response":
             await self.application(scope, receive, _discard_message)
             await _send_error(send, 503, None)
@@ -90,6 +94,15 @@ async def _send_error(send: Send, status: int, field: str | None) -> None:
     await send({"type": "http.response.body", "body": json.dumps(body).encode()})
 
 
+def _delay_deltas(send: Send, delay_ms: int) -> Send:
+    async def send_slowly(message: Message) -> None:
+        if DELTA_EVENT in message.get("body", b""):
+            await asyncio.sleep(delay_ms / 1000)
+        await send(message)
+
+    return send_slowly
+
+
 def _cut_after_deltas(send: Send, delta_count: int) -> Send:
     remaining_count = delta_count
 
@@ -97,7 +110,7 @@ def _cut_after_deltas(send: Send, delta_count: int) -> Send:
         nonlocal remaining_count
         if remaining_count <= 0:
             return
-        remaining_count -= message.get("body", b"").count(b"event: delta")
+        remaining_count -= message.get("body", b"").count(DELTA_EVENT)
         await send({**message, "more_body": False} if remaining_count <= 0 else message)
 
     return send_until_cut

@@ -21,7 +21,7 @@ export interface TestPartner {
 
 /** The fields of `Fault` in dev/server/faults.py. */
 export interface Fault {
-  kind: 'delay' | '401' | '422' | '503' | 'lose_response' | 'cut_stream';
+  kind: 'delay' | '401' | '422' | '503' | 'lose_response' | 'cut_stream' | 'slow_stream';
   path?: string;
   method?: string;
   remainingCount?: number;

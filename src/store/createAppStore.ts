@@ -3,13 +3,15 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import type { AxiosAdapter } from 'axios';
 import { AppState } from 'react-native';
 import { api } from '../data/api';
+import { createAssistantMiddleware } from '../data/assistant/assistantMiddleware';
+import { assistantSlice } from '../data/assistant/assistantSlice';
 import { createCacheStorage } from '../data/cache/cacheStorage';
 import { responseCacheSlice } from '../data/cache/responseCacheSlice';
 import type { Dependencies } from '../data/dependencies';
 import { createHttpClient } from '../data/network/httpClient';
 import { preferencesSlice, restorePreferences } from '../data/preferences';
 import { reachabilityChanged, sessionSlice } from '../data/session/sessionSlice';
-import { discardSession, restoreSession } from '../data/session/sessionThunks';
+import { discardSession, restoreSession, revokeEndedSession } from '../data/session/sessionThunks';
 import { createTokenStore } from '../data/session/tokenStore';
 import type { Services } from '../services';
 import { featureRefreshMiddleware, responseCacheMiddleware } from './apiMiddleware';
@@ -21,7 +23,13 @@ interface Options {
   httpAdapter?: AxiosAdapter;
 }
 
-const rootReducer = combineSlices(api, preferencesSlice, responseCacheSlice, sessionSlice);
+const rootReducer = combineSlices(
+  api,
+  assistantSlice,
+  preferencesSlice,
+  responseCacheSlice,
+  sessionSlice,
+);
 
 const configureAppStore = (dependencies: Dependencies) =>
   configureStore({
@@ -32,7 +40,12 @@ const configureAppStore = (dependencies: Dependencies) =>
         // Both walk the whole cache on every action, which stalls debug builds.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, responseCacheMiddleware, featureRefreshMiddleware),
+      }).concat(
+        api.middleware,
+        responseCacheMiddleware,
+        featureRefreshMiddleware,
+        createAssistantMiddleware(dependencies),
+      ),
   });
 
 export type AppStore = ReturnType<typeof configureAppStore>;
@@ -59,6 +72,9 @@ export const createAppStore = ({ services, apiBaseUrl, httpAdapter }: Options): 
     const unsubscribeFromConnectivity = services.connectivity.subscribe(isReachable => {
       const wasReachable = !store.getState().session.isOffline;
       dispatch(reachabilityChanged(isReachable));
+      if (isReachable) {
+        void store.dispatch(revokeEndedSession());
+      }
       if (isReachable !== wasReachable) {
         dispatch(isReachable ? onOnline() : onOffline());
       }

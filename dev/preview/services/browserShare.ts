@@ -1,13 +1,9 @@
 import type { Clipboard } from '../../../src/services/clipboard';
 import type { Share } from '../../../src/services/share';
 import { createDownloadLink } from './browserFiles';
+import { createElement } from './createElement';
 import { deviceEvents } from './deviceEvents';
 import './systemSheet.css';
-
-const createElement = <Tag extends keyof HTMLElementTagNameMap>(
-  tag: Tag,
-  properties: Partial<HTMLElementTagNameMap[Tag]>,
-): HTMLElementTagNameMap[Tag] => Object.assign(document.createElement(tag), properties);
 
 /** Shows what the phone's own sheet would receive, and resolves when it is closed. */
 const showSystemSheet = (title: string, ...content: HTMLElement[]): Promise<void> =>

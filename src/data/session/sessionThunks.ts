@@ -1,8 +1,11 @@
 import { api } from '../api';
 import { cacheRestored } from '../cache/responseCacheSlice';
 import type { DataThunk } from '../dependencies';
+import { isTransientError, toApiError } from '../network/apiError';
 import { signedIn, signedOut } from './sessionSlice';
 import type { Tokens } from './tokenStore';
+
+const ENDED_SESSION_KEY = 'endedSession';
 
 export const restoreSession =
   (): DataThunk<Promise<void>> =>
@@ -35,11 +38,33 @@ export const discardSession =
     await Promise.allSettled(removals);
   };
 
-/** Signs out at once, also when offline, and asks the server to revoke the session. */
+/** Asks the server to revoke a session that ended on this phone; until then it still gets pushes. */
+export const revokeEndedSession =
+  (): DataThunk<Promise<void>> =>
+  async (_, __, { services: { secureStorage }, httpClient }) => {
+    const refreshToken = await secureStorage.getItem(ENDED_SESSION_KEY).catch(() => null);
+    if (refreshToken === null) {
+      return;
+    }
+    const isSettled = await httpClient
+      .request({ url: '/auth/logout', method: 'POST', body: { refreshToken } })
+      .then(
+        () => true,
+        error => !isTransientError(toApiError(error)),
+      );
+    if (isSettled) {
+      await secureStorage.removeItem(ENDED_SESSION_KEY);
+    }
+  };
+
+/** Signs out at once, also when offline. */
 export const signOut =
   (): DataThunk<Promise<void>> =>
-  async (dispatch, _, { tokenStore, httpClient }) => {
-    const body = { refreshToken: tokenStore.getTokens()?.refreshToken };
+  async (dispatch, _, { tokenStore, services }) => {
+    const refreshToken = tokenStore.getTokens()?.refreshToken;
     await dispatch(discardSession({ hasExpired: false }));
-    await Promise.allSettled([httpClient.request({ url: '/auth/logout', method: 'POST', body })]);
+    if (refreshToken) {
+      await services.secureStorage.setItem(ENDED_SESSION_KEY, refreshToken);
+      await dispatch(revokeEndedSession());
+    }
   };

@@ -5,14 +5,19 @@ import { useAccount } from './useAccount';
 
 const OPTIONS = { ifOlderThan: 60 };
 
-/** The arguments equal those of each tab's default view, so that both share a cache entry. */
-const listPrefetches = (features: Feature[]) => [
-  api.util.prefetch('getFunnel', { period: 'last_30_days' }, OPTIONS),
-  api.util.prefetch('getKpis', { period: 'last_30_days' }, OPTIONS),
-  api.util.prefetch('getBalance', undefined, OPTIONS),
-  ...(features.includes('link_sharing')
-    ? [api.util.prefetch('listLinks', undefined, OPTIONS)]
-    : []),
+const { prefetch } = api.util;
+
+/** The arguments equal those of each default view, so that both share a cache entry. */
+const PREFETCHES: { feature?: Feature; action: ReturnType<typeof prefetch> }[] = [
+  { action: prefetch('getFunnel', { period: 'last_30_days' }, OPTIONS) },
+  { action: prefetch('getKpis', { period: 'last_30_days' }, OPTIONS) },
+  { action: prefetch('getBalance', undefined, OPTIONS) },
+  { action: prefetch('listTiers', undefined, OPTIONS) },
+  { feature: 'link_sharing', action: prefetch('listLinks', undefined, OPTIONS) },
+  { feature: 'plan_switch', action: prefetch('listPlans', undefined, OPTIONS) },
+  { feature: 'network', action: prefetch('getNetwork', { period: 'this_month' }, OPTIONS) },
+  { feature: 'assistant', action: prefetch('listAssistantMessages', {}, OPTIONS) },
+  { feature: 'assistant', action: prefetch('getAssistantSuggestions', undefined, OPTIONS) },
 ];
 
 /** Fetches the other tabs' default views once `isReady`, so they open at once and offline. */
@@ -21,7 +26,9 @@ export const useTabPrefetch = (isReady: boolean): void => {
   const { enabledFeatures } = useAccount();
   useEffect(() => {
     if (isReady) {
-      listPrefetches(enabledFeatures).forEach(prefetch => dispatch(prefetch));
+      PREFETCHES.filter(({ feature }) => !feature || enabledFeatures.includes(feature)).forEach(
+        ({ action }) => dispatch(action),
+      );
     }
   }, [dispatch, enabledFeatures, isReady]);
 };

@@ -12,7 +12,14 @@ interface Props {
 
 const STROKE_WIDTH = 2;
 
-/** Cubic segments whose tangents follow the neighbouring points. */
+/** The harmonic mean of the slopes on both sides, or 0 at a turn or plateau, so the curve never overshoots. */
+const getSlope = (heights: number[], index: number): number => {
+  const [previous, current = 0, next] = [heights[index - 1], heights[index], heights[index + 1]];
+  const before = current - (previous ?? current);
+  const after = (next ?? current) - current;
+  return before * after > 0 ? (2 * before * after) / (before + after) : 0;
+};
+
 const buildCurve = (heights: number[], step: number): string =>
   heights
     .map((y, index) => {
@@ -21,9 +28,9 @@ const buildCurve = (heights: number[], step: number): string =>
         return `M0 ${y}`;
       }
       const x = index * step;
-      const startTangent = (y - (heights[index - 2] ?? previous)) / 6;
-      const endTangent = ((heights[index + 1] ?? y) - previous) / 6;
-      return `C${x - (step * 2) / 3} ${previous + startTangent} ${x - step / 3} ${y - endTangent} ${x} ${y}`;
+      const startControl = `${x - (step * 2) / 3} ${previous + getSlope(heights, index - 1) / 3}`;
+      const endControl = `${x - step / 3} ${y - getSlope(heights, index) / 3}`;
+      return `C${startControl} ${endControl} ${x} ${y}`;
     })
     .join('');
 

@@ -9,7 +9,7 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   /** Also fires for the selected segment. */
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export const SegmentedControl = <Value extends string>({

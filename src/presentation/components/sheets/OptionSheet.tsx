@@ -7,7 +7,7 @@ export interface OptionSheetProps<Value> extends SheetProps {
   options: readonly Option<Value>[];
   value: Value | undefined;
   /** The sheet closes first. */
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export const OptionSheet = <Value extends string>({

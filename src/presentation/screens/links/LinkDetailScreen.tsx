@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { Link, LinkSummary, PatchedLinkChangesRequest } from '../../../data/api';
 import { formatCount } from '../../../domain/numbers';
 import {
-  Badge,
   Button,
   DetailRow,
   EmptyState,
@@ -74,7 +73,6 @@ const LinkDetail: FC<{ link: LinkSummary | Link; query: QueryState }> = ({ link,
       footer={footer}
       header={
         <StackHeader title={link.label}>
-          {link.isDefault && <Badge label={t('links.default')} />}
           <IconButton
             icon="ellipsis"
             label={t('common.moreActions')}
@@ -112,6 +110,9 @@ const LinkDetail: FC<{ link: LinkSummary | Link; query: QueryState }> = ({ link,
             title={t('links.detail.funnel')}
             onPress={() => openTab('Performance', { linkId: link.id })}
           />
+          {link.isDefault && (
+            <DetailRow label={t('links.detail.status')} value={t('links.detail.defaultStatus')} />
+          )}
           {link.campaign !== null && (
             <DetailRow label={t('links.detail.campaign')} value={link.campaign} />
           )}
