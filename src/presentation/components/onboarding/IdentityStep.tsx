@@ -1,12 +1,12 @@
 import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestLimits, type Country } from '../../../data/api';
+import type { Country } from '../../../data/api';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useTextRules } from '../../hooks/useTextRules';
 import { CONTROL_HEIGHT, radius } from '../../theme';
-import { SelectField, TextField } from '../forms';
+import { SelectField } from '../forms';
 import { PageIntro } from '../layout';
+import { DisplayNameField } from '../profile/DisplayNameField';
 import { QueryView } from '../query';
 import { SearchSheet, useSheet } from '../sheets';
 import { SkeletonBlock } from '../skeletons';
@@ -52,7 +52,6 @@ const CountryField: FC<StepProps & { countries: Country[] }> = ({ form, countrie
 
 export const IdentityStep: FC<StepProps> = ({ form }) => {
   const { t } = useTranslation();
-  const getTextRules = useTextRules();
   const countriesQuery = useCachedQuery('listCountries', undefined);
   return (
     <>
@@ -60,19 +59,7 @@ export const IdentityStep: FC<StepProps> = ({ form }) => {
         title={t('onboarding.identity.title')}
         message={t('onboarding.identity.message')}
       />
-      <TextField
-        control={form.control}
-        name="displayName"
-        rules={getTextRules(
-          requestLimits.ProfileChangesRequest.displayName,
-          t('onboarding.identity.nameRequired'),
-        )}
-        label={t('onboarding.identity.name')}
-        placeholder={t('onboarding.identity.namePlaceholder')}
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-      />
+      <DisplayNameField control={form.control} name="displayName" />
       <QueryView
         query={countriesQuery}
         skeleton={<SkeletonBlock height={CONTROL_HEIGHT} borderRadius={radius.input} />}

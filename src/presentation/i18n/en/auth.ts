@@ -4,6 +4,17 @@ export const auth = {
     tagline: 'Your link is live the moment you join.',
     continueWithEmail: 'Continue with email',
     sessionExpired: 'Your session has ended. Sign in again.',
+    providersUnavailable: 'We couldn’t load the other ways to sign in.',
+  },
+  continueWith: 'Continue with {{provider}}',
+  providers: { google: 'Google', apple: 'Apple', facebook: 'Facebook' },
+  providerFailures: {
+    account_disabled: 'This account can’t be used in the app. Contact your broker’s support.',
+    email_in_use:
+      'The email on that {{provider}} account already has a Tributary account. Sign in the way you did before, or reset your password.',
+    expired: 'That took too long. Try {{provider}} again.',
+    provider_error: '{{provider}} couldn’t sign you in. Try again in a moment.',
+    wrong_account: 'That’s a different {{provider}} account. Choose the one you signed in with.',
   },
   modeLabel: 'Account',
   register: {
@@ -24,4 +35,29 @@ export const auth = {
   password: 'Password',
   passwordHint: 'At least 8 characters.',
   passwordRequired: 'Enter your password.',
+  newPassword: 'New password',
+  newPasswordRequired: 'Choose a password.',
+  passwordChanged: 'Password saved',
+  forgotPassword: 'Forgot your password?',
+  code: {
+    request: 'Email me a code',
+    alreadyReceived: 'I already have a code',
+    title: 'Check your email',
+    sentTo: 'Enter the code we sent to {{email}}.',
+    label: '6-digit code',
+    hint: 'Can’t see it? Look in your spam folder.',
+    invalid: 'Enter the 6 digits from the email.',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+  },
+  reset: {
+    title: 'Reset your password',
+    firstTitle: 'Add a password',
+    message: 'We’ll email you a code. Enter it with the password you’d like.',
+    sentIfKnown: 'If {{email}} has an account, we’ve sent it a code.',
+    unverifiedEffect:
+      'If you never verified this email, we’ll also remove your trading account ID and linked sign-ins, to be safe.',
+    submit: 'Save password',
+  },
+  reauthentication: { title: 'Confirm it’s you', submit: 'Confirm' },
 } as const;

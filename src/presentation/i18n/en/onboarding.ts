@@ -1,5 +1,6 @@
 export const onboarding = {
   progress: '{{step}} of {{stepCount}}',
+  deleteAccount: 'Not joining? Delete this account',
   identity: {
     title: 'Tell us about you',
     message: 'Your country decides which plans and features you get.',

@@ -1,20 +1,18 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SignInOptions } from '../../components/auth/SignInOptions';
 import { StreamsIllustration } from '../../components/auth/StreamsIllustration';
-import { Button, Column, Gradient, Logo, Notice, Row, Text } from '../../components/common';
+import { Column, Gradient, Logo, Row, Text } from '../../components/common';
 import { RiskFooter } from '../../components/compliance/RiskFooter';
-import { useAppSelector } from '../../redux/hooks';
 import { brandColors, createStyleHook, GAP, radius } from '../../theme';
 
 export const WelcomeScreen: FC = () => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const hasSessionExpired = useAppSelector(state => state.session.hasExpired);
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
@@ -39,12 +37,7 @@ export const WelcomeScreen: FC = () => {
         </View>
       </View>
       <Column gap={10} style={[styles.actions, { paddingBottom: insets.bottom + GAP }]}>
-        {hasSessionExpired && <Notice message={t('auth.welcome.sessionExpired')} />}
-        <Button
-          icon="mail"
-          label={t('auth.welcome.continueWithEmail')}
-          onPress={() => navigation.navigate('EmailAuth')}
-        />
+        <SignInOptions />
         <View style={styles.footer}>
           <RiskFooter />
         </View>

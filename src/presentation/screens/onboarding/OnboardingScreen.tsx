@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState, type FC } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RISK_DISCLOSURE_VERSION } from '../../../constants/app';
 import { toApiError } from '../../../data/network/apiError';
 import { signOut } from '../../../data/session/sessionThunks';
-import { Button } from '../../components/common';
+import { Button, TextButton } from '../../components/common';
 import { SubmitButton } from '../../components/forms';
 import { FormScrollView, Screen } from '../../components/layout';
 import { AudienceStep } from '../../components/onboarding/AudienceStep';
@@ -29,6 +29,7 @@ const STEP_FIELDS: (keyof OnboardingValues)[][] = [
 export const OnboardingScreen: FC = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const saveProfile = useSaveProfile();
   const { suggestedName } = useAccount();
   const [stepIndex, setStepIndex] = useState(0);
@@ -91,6 +92,13 @@ export const OnboardingScreen: FC = () => {
     >
       <FormScrollView key={stepIndex}>
         {stepIndex === 0 && <IdentityStep form={form} />}
+        {stepIndex === 0 && (
+          <TextButton
+            color="textSecondary"
+            label={t('onboarding.deleteAccount')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
         {stepIndex === 1 && <AudienceStep form={form} />}
         {stepIndex === 2 && <TermsStep form={form} />}
       </FormScrollView>

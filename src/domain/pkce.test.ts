@@ -1,0 +1,13 @@
+import { createPkcePair } from './pkce';
+
+const RFC_7636_BYTES = [
+  116, 24, 223, 180, 151, 153, 224, 37, 79, 250, 96, 125, 216, 173, 187, 186, 22, 212, 37, 77, 105,
+  214, 191, 240, 91, 88, 5, 88, 83, 132, 141, 121,
+];
+
+test('the pair matches the example in RFC 7636', () => {
+  expect(createPkcePair(Uint8Array.from(RFC_7636_BYTES))).toEqual({
+    codeVerifier: 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk',
+    codeChallenge: 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM',
+  });
+});
