@@ -3,15 +3,21 @@ import { useTranslation } from 'react-i18next';
 import type { Kpis } from '../../../data/api';
 import { formatCount, getChangePercent } from '../../../domain/numbers';
 import { Row, StatTile } from '../common';
+import type { KpiName } from './kpiFigures';
 
-export const ClientTiles: FC<{ kpis: Kpis; onPress?(): void }> = ({ kpis, onPress }) => {
+interface Props {
+  kpis: Kpis;
+  onPress(name: KpiName): void;
+}
+
+export const ClientTiles: FC<Props> = ({ kpis, onPress }) => {
   const { t } = useTranslation();
   return (
     <Row>
       <StatTile
         label={t('common.kpis.activeClients')}
         value={formatCount(kpis.activeClientCount)}
-        onPress={onPress}
+        onPress={() => onPress('activeClients')}
       />
       <StatTile
         label={t('common.kpis.firstTimeTraders')}
@@ -20,7 +26,7 @@ export const ClientTiles: FC<{ kpis: Kpis; onPress?(): void }> = ({ kpis, onPres
           kpis.firstTimeTraderCount,
           kpis.previousPeriod.firstTimeTraderCount,
         )}
-        onPress={onPress}
+        onPress={() => onPress('firstTimeTraders')}
       />
     </Row>
   );
