@@ -38,7 +38,8 @@ class FeatureRule(models.Model):
         ]
 
     def __str__(self) -> str:
-        return f"{self.get_feature_display()} in {self.get_country_display() or 'every country'}"
+        scope = f"in {self.get_country_display()}" if self.country else "by default"
+        return f"{self.get_feature_display()} {'on' if self.enabled else 'off'} {scope}"
 
 
 class ClosedCountry(models.Model):
@@ -86,11 +87,15 @@ class RiskWarning(models.Model):
         return self.get_country_display()
 
     def clean(self) -> None:
-        if "%" in self.standard_text + self.short_text:
-            raise ValidationError(
-                f"Write {PERCENTAGE_PLACEHOLDER} in place of the figure and its % sign, so that "
-                "both texts follow the loss percentage."
-            )
+        texts = {"standard_text": self.standard_text, "short_text": self.short_text}
+        message = f"Write {PERCENTAGE_PLACEHOLDER} in place of the figure and its % sign."
+        errors = {field: message for field, text in texts.items() if "%" in text}
+        if self.loss_percentage is None and PERCENTAGE_PLACEHOLDER in "".join(texts.values()):
+            errors["loss_percentage"] = f"Enter the figure for {PERCENTAGE_PLACEHOLDER}."
+        if self.loss_percentage is not None and not 0 <= self.loss_percentage <= 100:
+            errors["loss_percentage"] = "Enter a figure from 0 to 100."
+        if errors:
+            raise ValidationError(errors)
 
 
 class DisclosureAcknowledgement(models.Model):

@@ -1,13 +1,17 @@
+import re
 import uuid
 from decimal import Decimal
 from typing import Any
 
 from django.contrib.postgres.functions import RandomUUID
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.db.models.functions import Now
 from django_countries import countries
 
 AMOUNT_LIMIT = 10**15
+MAX_DECIMAL_PLACES = 8
+CURRENCY_CODE_PATTERN = r"^[A-Z0-9]+$"
 
 
 class UUIDModel(models.Model):
@@ -30,7 +34,7 @@ def create_country_field(**options: Any) -> "models.CharField[str, str]":
 
 
 def create_amount_field(**options: Any) -> "models.DecimalField[Decimal, Decimal]":
-    return models.DecimalField(max_digits=28, decimal_places=8, **options)
+    return models.DecimalField(max_digits=28, decimal_places=MAX_DECIMAL_PLACES, **options)
 
 
 def create_amount_constraint(table: str) -> models.CheckConstraint:
@@ -61,13 +65,20 @@ class Currency(models.Model):
         verbose_name_plural = "currencies"
         constraints = [
             models.CheckConstraint(
-                name="currency_code_is_upper_case", condition=models.Q(code__regex=r"^[A-Z0-9]+$")
+                name="currency_code_is_upper_case",
+                condition=models.Q(code__regex=CURRENCY_CODE_PATTERN),
             ),
             models.CheckConstraint(
                 name="currency_has_at_most_8_decimal_places",
-                condition=models.Q(decimal_places__lte=8),
+                condition=models.Q(decimal_places__lte=MAX_DECIMAL_PLACES),
             ),
         ]
 
     def __str__(self) -> str:
         return self.code
+
+    def clean(self) -> None:
+        if self.code and not re.match(CURRENCY_CODE_PATTERN, self.code):
+            raise ValidationError({"code": "Use upper-case letters and digits."})
+        if (self.decimal_places or 0) > MAX_DECIMAL_PLACES:
+            raise ValidationError({"decimal_places": f"Enter at most {MAX_DECIMAL_PLACES}."})

@@ -63,7 +63,12 @@ class Payout(UUIDModel, LedgerRow):
 
     class Meta:
         db_table = "payout"
-        indexes = [models.Index(name="payout_by_partner", fields=["partner", "-created_at"])]
+        indexes = [
+            models.Index(name="payout_by_partner", fields=["partner", "-created_at"]),
+            # These two serve the back office's list and its status filter.
+            models.Index(name="payout_by_time", fields=["-created_at", "-id"]),
+            models.Index(name="payout_by_status", fields=["status", "-created_at", "-id"]),
+        ]
         constraints = [
             models.UniqueConstraint(name="payout_external_id_is_unique", fields=["external_id"]),
             models.UniqueConstraint(name="payout_id_and_partner", fields=["id", "partner"]),

@@ -1,5 +1,6 @@
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
+from django.core.exceptions import ValidationError
 from django.db import models
 
 from apps.core.idempotency import MAX_IDEMPOTENCY_KEY_LENGTH
@@ -107,6 +108,16 @@ class TierRule(models.Model):
     def __str__(self) -> str:
         return self.get_tier_display()
 
+    def clean(self) -> None:
+        if (self.sponsorship_cap or 0) < 0:
+            raise ValidationError({"sponsorship_cap": "Enter 0 or more."})
+        points_by_tier = dict(TierRule.objects.values_list("tier", "min_points"))
+        points_by_tier[self.tier] = self.min_points
+        thresholds = [points_by_tier[tier] for tier in Tier.values]
+        if thresholds[0] != 0 or thresholds != sorted(set(thresholds)):
+            message = "Bronze starts at 0, and each tier needs more points than the one below."
+            raise ValidationError({"min_points": message})
+
 
 class Partner(UUIDModel):
     """After deletion the row stays, without a user, as the key of the operator's records."""
@@ -160,6 +171,16 @@ class Partner(UUIDModel):
 
     def __str__(self) -> str:
         return self.display_name or f"Deleted partner {self.id}"
+
+    def clean(self) -> None:
+        """A network is one level deep."""
+        if self.master is None:
+            return
+        if self.master == self or self.sub_partners.exists():
+            raise ValidationError({"master": "A master cannot also be a sub-partner."})
+        is_master = self.master.role == PartnerRole.MASTER and self.master.master_id is None
+        if not is_master or self.master.deleted_at is not None:
+            raise ValidationError({"master": "Choose a master who is not a sub-partner."})
 
 
 class IdempotentModel(UUIDModel):

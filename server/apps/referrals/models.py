@@ -161,3 +161,5 @@ class FunnelEvent(models.Model):
 
     def clean(self) -> None:
         validate_link_owner(self)
+        if self.amount is not None and self.currency_id is None:
+            raise ValidationError({"currency": "An amount needs a currency."})

@@ -1,11 +1,13 @@
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 
-from django.db.models import Max
+from django.db.models import Max, QuerySet
 
 from apps.compliance.models import PERCENTAGE_PLACEHOLDER, DisclosureAcknowledgement, RiskWarning
 from apps.core.periods import get_current_date
 from apps.partners.models import Partner
+
+REVIEW_NOTICE_DAYS = 14
 
 
 @dataclass(frozen=True)
@@ -44,6 +46,15 @@ def get_promotional_warning(*, country: str) -> PromotionalWarning:
         review_date=warning.review_date,
         general=GENERAL_WARNING,
     )
+
+
+def get_review_deadline() -> date:
+    """A warning whose review date is this date or earlier is due for review."""
+    return get_current_date() + timedelta(days=REVIEW_NOTICE_DAYS)
+
+
+def filter_due_for_review(warnings: QuerySet[RiskWarning]) -> QuerySet[RiskWarning]:
+    return warnings.filter(review_date__lte=get_review_deadline())
 
 
 def get_acknowledged_version(*, partner: Partner) -> int:

@@ -1,0 +1,3 @@
+from apps.compliance.admin import partners, rules
+
+__all__ = ["partners", "rules"]
