@@ -1,23 +1,13 @@
 """Access rules for every route. Each app lists its own in `apps/<name>/tests/routes.py`."""
 
-from importlib import import_module
-
 import pytest
-from asgiref.sync import async_to_sync
-from django.conf import settings
 from drf_spectacular.generators import SchemaGenerator
 
 from apps.compliance.models import FeatureRule
-from tests.clients import create_api_client, get_error
+from tests.clients import create_api_client, get_error, read_body
 from tests.factories import PartnerFactory
+from tests.route_table import PRIVATE_ROUTES, READ_ROUTES, ROUTES
 
-ROUTES = [
-    route
-    for app in settings.INSTALLED_APPS
-    if app.startswith("apps.")
-    for route in import_module(f"{app}.tests.routes").ROUTES
-]
-PRIVATE_ROUTES = [route for route in ROUTES if not route.is_public]
 FLAGGED_ROUTES = [route for route in ROUTES if route.feature]
 UNFLAGGED_ROUTES = [route for route in PRIVATE_ROUTES if not route.feature]
 
@@ -25,13 +15,6 @@ UNFLAGGED_ROUTES = [route for route in PRIVATE_ROUTES if not route.feature]
 @pytest.fixture
 def owner(db):
     return PartnerFactory(role="master", tier="gold")
-
-
-def read_body(response):
-    async def join_chunks():
-        return b"".join([chunk async for chunk in response])
-
-    return (async_to_sync(join_chunks)() if response.streaming else response.content).decode()
 
 
 def test_table_lists_every_operation(db):
@@ -62,9 +45,7 @@ def test_route_hides_rows_of_another_partner(route, owner):
         assert response.status_code == 404
 
 
-@pytest.mark.parametrize(
-    "route", [route for route in PRIVATE_ROUTES if route.method == "GET"], ids=str
-)
+@pytest.mark.parametrize("route", READ_ROUTES, ids=str)
 def test_read_route_serves_the_owner(route, owner):
     response = route.send(create_api_client(owner.user), route.create_rows(owner))
 

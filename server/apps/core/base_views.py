@@ -15,6 +15,10 @@ class BaseAPIView(APIView):
     def parse_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
         return _validate(serializer_class(data=self.request.query_params))
 
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        """Each route has one media type, which for a statement is not the renderer's."""
+        return super().perform_content_negotiation(request, force=True)
+
     def finalize_response(
         self, request: Request, response: Response, *args: Any, **kwargs: Any
     ) -> Response:

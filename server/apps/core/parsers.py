@@ -12,7 +12,8 @@ class JSONParser(CamelCaseJSONParser):
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
+        """JSON is always UTF-8, so the charset in `parser_context` is ignored."""
         try:
-            return super().parse(stream, media_type, parser_context)  # type: ignore[no-untyped-call]
+            return super().parse(stream, media_type)  # type: ignore[no-untyped-call]
         except RecursionError as error:
             raise ParseError("The JSON body is nested too deeply.") from error

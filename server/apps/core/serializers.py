@@ -26,7 +26,8 @@ def _get_enum_field_class(choices_class: type[TextChoices]) -> type[serializers.
 
     @extend_schema_field(schema, component_name=choices_class.__name__)
     class EnumField(serializers.ChoiceField):
-        pass
+        # DRF's message repeats the input, which can be huge or not encodable as UTF-8.
+        default_error_messages = {"invalid_choice": "Choose one of the listed options."}
 
     return EnumField
 
