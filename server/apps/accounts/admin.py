@@ -15,12 +15,12 @@ admin.site.unregister(Group)
 
 
 @admin.register(Group)
-class StaffGroupAdmin(auth_admin.GroupAdmin, BaseAdmin):
+class StaffGroupAdmin(auth_admin.GroupAdmin, BaseAdmin):  # type: ignore[misc]
     compressed_fields = False
 
 
 @admin.register(User)
-class StaffAdmin(auth_admin.UserAdmin, PermanentRowAdmin):  # type: ignore[type-arg]
+class StaffAdmin(auth_admin.UserAdmin, PermanentRowAdmin):  # type: ignore[misc, type-arg]
     """Partners' logins are out of reach here, so staff cannot set a partner's password.
 
     Staff are deactivated, not deleted, which keeps their change history.
@@ -36,11 +36,11 @@ class StaffAdmin(auth_admin.UserAdmin, PermanentRowAdmin):  # type: ignore[type-
     filter_horizontal = ()
     autocomplete_fields = ("groups",)
     fieldsets = ((None, {"fields": ("email", "password", "is_active", "is_superuser", "groups")}),)
-    add_fieldsets = ((None, {"fields": ("email", "password1", "password2")}),)
+    add_fieldsets: Any = ((None, {"fields": ("email", "password1", "password2")}),)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
         return User.objects.filter(is_staff=True).order_by("email")
 
-    def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         obj.is_staff = True
         obj.save()

@@ -1,7 +1,8 @@
-from typing import Any
+from typing import Any, cast
 
 from allauth.account.adapter import get_adapter
 from django import forms
+from django.http import HttpRequest
 from unfold.forms import AuthenticationForm, UserChangeForm, UserCreationForm
 
 from apps.accounts.models import User
@@ -13,12 +14,12 @@ class StaffLoginForm(AuthenticationForm):
     def clean(self) -> dict[str, Any]:
         if not self.errors:
             email, password = self.cleaned_data["username"].lower(), self.cleaned_data["password"]
-            self.user_cache = get_adapter().authenticate(
-                self.request, email=email, password=password
-            )
-            if self.user_cache is None or not self.user_cache.is_active:
+            request = cast(HttpRequest, self.request)
+            user = get_adapter().authenticate(request, email=email, password=password)
+            if not isinstance(user, User) or not user.is_active:
                 raise self.get_invalid_login_error()
-            self.confirm_login_allowed(self.user_cache)
+            self.confirm_login_allowed(user)
+            self.user_cache = user
         return self.cleaned_data
 
 

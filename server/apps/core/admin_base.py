@@ -82,7 +82,7 @@ class OperatorRowAdmin(BaseAdmin):
     show_facets = admin.ShowFacets.NEVER
     list_disable_select_all = True
     list_filter_submit = True
-    search_fields: tuple[str, ...] = ("external_id__exact",)
+    search_fields = ("external_id__exact",)
     search_help_text = "Exact external id"
     fixed_fields = ("partner",)
 

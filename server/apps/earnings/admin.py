@@ -44,7 +44,7 @@ class PayoutForm(forms.ModelForm):  # type: ignore[type-arg]
 
 
 @admin.register(Payout)
-class PayoutAdmin(OperatorRowAdmin, PermanentRowAdmin):
+class PayoutAdmin(OperatorRowAdmin, PermanentRowAdmin):  # type: ignore[misc]
     form = PayoutForm
     list_display = (
         "external_id",
@@ -90,7 +90,7 @@ class PayoutAdmin(OperatorRowAdmin, PermanentRowAdmin):
     def credit_selected(self, request: HttpRequest, payouts: QuerySet[Payout]) -> None:
         self.credit_payouts(request, list(payouts))
 
-    @action(  # type: ignore[untyped-decorator]
+    @action(  # type: ignore[operator]
         description="Mark credited",
         permissions=["settle"],
         icon="check",
@@ -98,6 +98,7 @@ class PayoutAdmin(OperatorRowAdmin, PermanentRowAdmin):
         dialog={
             "title": "Mark this payout credited?",
             "description": "The partner is notified that the money is in the trading account.",
+            "form_class": BaseDialogForm,
             "form_submit_text": "Mark credited",
         },
     )
@@ -105,7 +106,7 @@ class PayoutAdmin(OperatorRowAdmin, PermanentRowAdmin):
         self.credit_payouts(request, [Payout.objects.get(id=object_id)])
         return _reload_payout_page(object_id)
 
-    @action(  # type: ignore[untyped-decorator]
+    @action(  # type: ignore[operator]
         description="Mark failed",
         permissions=["settle"],
         icon="close",
