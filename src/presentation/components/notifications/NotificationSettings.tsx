@@ -71,7 +71,6 @@ const PermissionNotice: FC = () => {
 /** The switches belong to the account, and the permission to this phone. */
 export const NotificationSettings: FC = () => {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const hasWhiteLabel = useFeature('white_label');
   const hasSponsorship = useFeature('sponsorship');
   const { payouts, requests } = usePartner().notificationSettings;
@@ -79,12 +78,11 @@ export const NotificationSettings: FC = () => {
   const isAnyTopicOn = payouts || (requests && hasRequests);
   return (
     <Column>
-      <SectionHeader title={t('notifications.title')} />
+      <SectionHeader title={t('profile.sections.notifications')} />
       <RowGroup>
         <TopicSwitch topic="payouts" icon="wallet" />
         {hasRequests && <TopicSwitch topic="requests" icon="clipboard-check" />}
       </RowGroup>
-      {isOffline && <Notice tone="neutral" icon="wifi-off" message={t('notifications.offline')} />}
       {isAnyTopicOn && <PermissionNotice />}
     </Column>
   );

@@ -1,5 +1,4 @@
 export const notifications = {
-  title: 'Notifications',
   payouts: {
     title: 'Payouts',
     subtitle: 'When one is credited or fails',
@@ -16,6 +15,5 @@ export const notifications = {
   undetermined: 'Notifications are off on this phone.',
   denied: 'Notifications are blocked in your phone’s settings.',
   unavailable: 'Notifications aren’t available in this version of the app.',
-  offline: 'You can change these when you’re back online.',
   enabled: 'Notifications are on',
 } as const;

@@ -3,6 +3,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common';
 import { Screen, ScreenScrollView, StackHeader } from '../../components/layout';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { AccountActions } from '../../components/profile/AccountActions';
 import { AppearanceSection } from '../../components/profile/AppearanceSection';
 import { DetailsSection } from '../../components/profile/DetailsSection';
@@ -33,6 +34,7 @@ export const ProfileScreen: FC = () => {
         )}
         <ProgrammeSection />
         <DetailsSection />
+        <NotificationSettings />
         <AppearanceSection />
         <SignInSection />
         <HelpSection />
