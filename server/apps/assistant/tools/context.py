@@ -15,6 +15,7 @@ from apps.earnings.selectors.breakdown import GroupBy
 from apps.earnings.selectors.commissions import filter_commissions
 from apps.network.selectors import list_sub_partners
 from apps.partners.models import Partner, Tier
+from apps.partners.selectors import get_programme
 from apps.referrals.models import ReferralLink
 from apps.referrals.selectors.links import list_links
 
@@ -87,6 +88,10 @@ class ToolContext:
         if Feature.NETWORK not in self.features:
             return {}
         return dict(list_sub_partners(partner=self.partner).values_list("id", "display_name"))
+
+    @cached_property
+    def support_email(self) -> str:
+        return get_programme().support_email
 
     @cached_property
     def articles(self) -> QuerySet[HelpArticle]:

@@ -1,0 +1,58 @@
+"""The searchable form of the built-in examples and the articles' example questions."""
+
+from collections import Counter
+from dataclasses import dataclass
+from functools import lru_cache
+
+from apps.assistant.retrieval.dates import DATE_WORDS, NUMBER_WORDS
+from apps.assistant.retrieval.lexicon import (
+    COMMON_WORDS,
+    CONCEPT_WORDS,
+    STOP_WORDS,
+    Term,
+    read_data_file,
+    split_terms,
+    split_words,
+)
+from apps.assistant.retrieval.periods import find_periods
+from apps.assistant.retrieval.ranking import IntentRanker
+from apps.assistant.retrieval.spelling import SpellingCorrector
+from apps.assistant.selectors.articles import list_published_articles
+
+ARTICLE_PREFIX = "article:"
+# How an example writes a name that depends on the partner.
+EXAMPLE_MASKS = {"xlink": "@link", "xplatform": "@platform", "xsubpartner": "@subpartner"}
+DATE_WORD_FREQUENCY = 50
+
+
+@dataclass(frozen=True)
+class QuestionIndex:
+    examples: dict[str, list[str]]
+    ranker: IntentRanker
+    corrector: SpellingCorrector
+
+
+def get_question_index() -> QuestionIndex:
+    """The articles are the cache key, so an edit by admin or SQL applies to the next question."""
+    rows = list_published_articles().values_list("slug", "title", "example_questions")
+    return _build_index(tuple(rows))
+
+
+@lru_cache(maxsize=1)
+def _build_index(articles: tuple[tuple[str, str, str], ...]) -> QuestionIndex:
+    texts: dict[str, str] = read_data_file("figures.toml") | read_data_file("conversation.toml")
+    texts |= {ARTICLE_PREFIX + slug: f"{questions}\n{title}" for slug, title, questions in articles}
+    examples = {
+        intent: [line.strip() for line in text.splitlines() if line.strip()]
+        for intent, text in texts.items()
+    }
+    frequencies = Counter(word for text in texts.values() for word in split_words(text))
+    frequencies.update([*STOP_WORDS, *COMMON_WORDS, *CONCEPT_WORDS, *NUMBER_WORDS])
+    frequencies.update(dict.fromkeys(DATE_WORDS, DATE_WORD_FREQUENCY))
+    terms = {intent: list(map(parse_example, lines)) for intent, lines in examples.items()}
+    return QuestionIndex(examples, IntentRanker(terms), SpellingCorrector(frequencies))
+
+
+def parse_example(question: str) -> list[Term]:
+    words = [EXAMPLE_MASKS.get(word, word) for word in split_words(question)]
+    return split_terms(find_periods(words).words)

@@ -1,0 +1,98 @@
+"""Turns text into words, stems and concepts."""
+
+import re
+import tomllib
+import unicodedata
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+from pathlib import Path
+from typing import Any
+
+DATA_DIRECTORY = Path(__file__).with_name("data")
+MASK_PREFIX = "@"
+MIN_STEM_LENGTH = 3
+SUFFIXES = ("ing", "ed", "ly", "e")
+EMAIL_PATTERN = re.compile(r"[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+")
+WORD_PATTERN = re.compile(r"@email\b|\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?/\d\d?|[^\W_]+|[$€£%]")
+# A dash between numbers or month names is a range: "1-15 Dec", "Oct - Dec".
+RANGE_DASH_PATTERN = re.compile(
+    r"(?<![\d-])(\d\d?(?:st|nd|rd|th)?)[-–](?=\d\d?(?![\d-]))|(?<=\w) [-–] (?=\d)|"
+    r"\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*(?: \d{1,4})?) ?[-–] ?(?=\w)"
+)
+
+
+def read_data_file(name: str) -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / name).read_text(encoding="utf-8"))
+
+
+_lexicon = read_data_file("lexicon.toml")
+STOP_WORDS = frozenset(_lexicon["stop_words"].split())
+COMMON_WORDS = frozenset(_lexicon["common_words"].split())
+EXPANSIONS: dict[str, str] = _lexicon["expansions"]
+
+
+@dataclass(frozen=True)
+class Term:
+    """A word, or a phrase of the lexicon with its concept."""
+
+    text: str
+    concept: str | None = None
+
+
+def normalize_text(text: str) -> str:
+    """Remove case, accents and invisible characters."""
+    characters = unicodedata.normalize("NFKD", text).casefold().replace("’", "'")
+    return "".join(item for item in characters if unicodedata.category(item) not in ("Mn", "Cf"))
+
+
+def split_words(text: str) -> list[str]:
+    text = EMAIL_PATTERN.sub(" @email ", normalize_text(text))
+    text = text.replace("'", "").replace("+", " plus ")
+    text = RANGE_DASH_PATTERN.sub(lambda match: f"{match[1] or match[2] or ''} to ", text)
+    words = WORD_PATTERN.findall(text)
+    return [part for word in words for part in EXPANSIONS.get(word, word).split()]
+
+
+@lru_cache(maxsize=20_000)
+def stem_word(word: str) -> str:
+    """Strip English inflections, so that `earned`, `earning` and `earnings` are equal."""
+    if word in STOP_WORDS or len(word) <= MIN_STEM_LENGTH or not word.isalpha():
+        return word
+    word = re.sub(r"ie[sd]$", "y", word)
+    word = re.sub(r"(?<![su])s$", "", word)
+    for suffix in SUFFIXES:
+        if word.endswith(suffix) and len(word) - len(suffix) >= MIN_STEM_LENGTH:
+            return re.sub(r"([^ls])\1$", r"\1", word.removesuffix(suffix))
+    return word
+
+
+_PHRASES = [
+    (phrase.split(), concept)
+    for concept, phrases in _lexicon["concepts"].items()
+    for phrase in phrases.split(", ")
+]
+CONCEPT_WORDS = frozenset(word for words, _ in _PHRASES for word in words)
+_CONCEPT_BY_STEMS = {tuple(map(stem_word, words)): concept for words, concept in _PHRASES}
+_MAX_PHRASE_LENGTH = max(map(len, _CONCEPT_BY_STEMS))
+
+
+def find_concept(word: str) -> str | None:
+    return _CONCEPT_BY_STEMS.get((stem_word(word),))
+
+
+def split_terms(words: Sequence[str]) -> list[Term]:
+    """Group `words` into the longest known phrases. A mask such as `@period` is its own concept."""
+    stems = tuple(map(stem_word, words))
+    terms = []
+    index = 0
+    while index < len(words):
+        lengths = range(min(_MAX_PHRASE_LENGTH, len(words) - index), 1, -1)
+        length = next((n for n in lengths if stems[index : index + n] in _CONCEPT_BY_STEMS), 1)
+        text = " ".join(words[index : index + length])
+        is_mask = text.startswith(MASK_PREFIX)
+        terms.append(
+            Term(text, text if is_mask else _CONCEPT_BY_STEMS.get(stems[index : index + length]))
+        )
+        index += length
+    return terms

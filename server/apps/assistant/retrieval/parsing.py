@@ -1,0 +1,251 @@
+"""Splits a question into the terms that show its intent and the filters that it names."""
+
+import re
+from dataclasses import dataclass
+from functools import cached_property
+
+from apps.assistant.retrieval.dates import DATE_WORDS
+from apps.assistant.retrieval.lexicon import (
+    COMMON_WORDS,
+    STOP_WORDS,
+    Term,
+    split_terms,
+    split_words,
+)
+from apps.assistant.retrieval.names import (
+    CHANNEL_CONCEPTS,
+    DETERMINERS,
+    FIGURE_CONCEPTS,
+    NameMatcher,
+    list_keys,
+    mask_mentions,
+)
+from apps.assistant.retrieval.periods import PERIOD_MASK, PeriodMentions, find_periods
+from apps.assistant.retrieval.spelling import SpellingCorrector
+from apps.assistant.tools.context import Filters, Metric, Order, ToolContext
+from apps.earnings.models import CommissionType, PayoutStatus
+from apps.earnings.selectors.breakdown import GroupBy
+from apps.partners.models import Tier
+
+LINK_NOUNS = ("link", "campaign", "url")
+CURRENCY_PATTERNS = {
+    "USD": r"usd|dollars?",
+    "EUR": r"eur|euros?|€",
+    "GBP": r"gbp|pounds?|£",
+    "JPY": r"jpy|yen",
+    "BTC": r"btc|bitcoin",
+    "USDT": r"usdt",
+    "NGN": r"ngn|naira",
+}
+GROUPING_CONCEPTS = {
+    "platform": GroupBy.PLATFORM,
+    "type": GroupBy.TYPE,
+    "time_unit": GroupBy.PERIOD,
+    "link": GroupBy.LINK,
+    "campaign": GroupBy.LINK,
+}
+GROUPING_CUES = {"by", "per", "each", "which", "what", "across"}
+FILTER_PREPOSITIONS = {"from", "via", "through", "on", "in", "for", "during", "since", "over", "at"}
+SEASON_WORDS = frozenset(
+    "summer winter spring autumn christmas xmas easter ramadan eid diwali holiday holidays season".split()
+)
+# Words that narrow a period or a selection in a way that the filters cannot express.
+QUALIFIER_PATTERN = re.compile(
+    rf"\b(?:(?:before|until|till|early|mid|late|end of|start of|beginning of|middle of|half of|"
+    rf"around) (?:the )?{PERIOD_MASK}|"
+    r"(?:except|excluding|exclude|without|apart from|other than|besides|not (?:from|on|in))"
+    r" (?:for |my |the )*(?:@\w+|cpa|revshare|turnover|network)|"
+    rf"{'|'.join(sorted(SEASON_WORDS))}|black friday|mt4|mt5|metatrader|ctrader|tradingview)\b"
+    rf"|{PERIOD_MASK} (?:of )?{PERIOD_MASK}"
+)
+
+
+@dataclass(frozen=True)
+class ParsedQuestion:
+    """`readings` has the terms with uncertain names masked and, if that differs, unmasked.
+
+    `plain_words` has only certain names masked. `unresolved` is a filter that matched nothing.
+    """
+
+    readings: list[list[Term]]
+    plain_words: list[str]
+    filters: Filters
+    period_mentions: PeriodMentions
+    link_mention_count: int
+    unresolved: str | None
+
+    @property
+    def terms(self) -> list[Term]:
+        return self.readings[0]
+
+    @cached_property
+    def concepts(self) -> set[str | None]:
+        return {term.concept for term in self.terms}
+
+
+class QuestionParser:
+    def __init__(self, context: ToolContext, corrector: SpellingCorrector) -> None:
+        self.corrector = corrector
+        self.links = NameMatcher(
+            {link: [link.label, link.campaign or "", link.code or ""] for link in context.links},
+            LINK_NOUNS,
+        )
+        self.platforms = NameMatcher(
+            {name: [_shorten_platform_names(name.lower()), name.replace(" ", "")] for name in context.platforms}, ["platform"]
+        )
+        self.sub_partners = NameMatcher(
+            {key: [name] for key, name in context.sub_partner_names.items()}, []
+        )
+        self.name_words = self.links.words | self.platforms.words | self.sub_partners.words
+
+    def is_known(self, word: str) -> bool:
+        return word in self.name_words or self.corrector.is_known(word)
+
+    def parse_question(self, text: str) -> ParsedQuestion:
+        words = self._correct_words(text)
+        is_known = self.corrector.is_known
+        certain_links = [item for item in self.links.find_mentions(words, is_known) if item.is_certain]
+        words = mask_mentions(words, certain_links, "@link")
+        sub_partners = self.sub_partners.find_mentions(words, is_known)
+        sub_partners = [
+            item
+            for item in sub_partners
+            if item.is_certain or not is_known(words[item.start])
+        ]
+        plain_words = mask_mentions(words, sub_partners, "@subpartner")
+
+        period_mentions = find_periods(plain_words)
+        platforms = self.platforms.find_mentions(period_mentions.words, is_known)
+        words = mask_mentions(period_mentions.words, platforms, "@platform")
+        likely_links = self.links.find_mentions(words, is_known)
+        readings = [split_terms(mask_mentions(words, likely_links, "@link"))]
+        if likely_links or platforms:
+            readings.append(split_terms(period_mentions.words))
+
+        link_mentions = [*certain_links, *likely_links]
+        terms = readings[0]
+        filters = Filters(
+            periods=tuple(period_mentions.periods),
+            links=list_keys(link_mentions),
+            platforms=list_keys(platforms),
+            commission_types=_find_commission_types(terms),
+            currency=_find_currency(words),
+            group_by=_find_grouping(terms),
+            metrics=_find_metrics(terms),
+            order=_find_order(terms),
+            payout_status=_find_payout_status(terms),
+            tier=_find_tier(plain_words),
+            sub_partner_ids=list_keys(sub_partners),
+            query=text,
+        )
+        unresolved = self._find_unresolved_filter(terms)
+        return ParsedQuestion(
+            readings, plain_words, filters, period_mentions, len(link_mentions), unresolved
+        )
+
+    def _correct_words(self, text: str) -> list[str]:
+        words = [self.corrector.correct_word(word, self.name_words) for word in split_words(text)]
+        return _shorten_platform_names(" ".join(words)).split()
+
+    def _find_unresolved_filter(self, terms: list[Term]) -> str | None:
+        """Return the first words that look like a period, link or platform but matched none."""
+        if match := QUALIFIER_PATTERN.search(" ".join(term.text for term in terms)):
+            return match[0]
+        terms = [term for term in terms if term.text not in DETERMINERS]
+        padded_terms = [Term(""), *terms, Term("")]
+        for previous, term, following in zip(padded_terms, terms, padded_terms[2:], strict=False):
+            if self._is_unresolved(previous, term, following):
+                return term.text
+        return None
+
+    def _is_unresolved(self, previous: Term, term: Term, following: Term) -> bool:
+        if term.concept in CHANNEL_CONCEPTS:
+            return True
+        if term.text[0].isdigit():
+            return previous.concept not in ("best", "worst", "latest") and not following.concept
+        if term.text in DATE_WORDS - {"may"}:
+            return previous.concept not in ("best", "worst") and previous.text not in ("of", "is")
+        if term.concept not in (None, "event", "content", "promotion") or term.text in STOP_WORDS:
+            return False
+        if previous.text in FILTER_PREPOSITIONS:
+            return term.text not in COMMON_WORDS | GROUPING_CUES
+        is_before_link = following.concept in ("link", "campaign")
+        if is_before_link and (term.concept or following.text in LINK_NOUNS[:2]):
+            return term.text not in COMMON_WORDS | GROUPING_CUES and not term.text.startswith("wh")
+        is_beside_figure = bool({previous.concept, following.concept} & FIGURE_CONCEPTS)
+        is_subject = previous.text in ("is", "did", "about", "and")
+        return (is_before_link or is_beside_figure or is_subject) and not self.is_known(term.text)
+
+
+def _shorten_platform_names(text: str) -> str:
+    text = re.sub(r"\b(?:meta ?trader|mt) ?([45])\b", r"mt\1", text)
+    return re.sub(r"\bc trader\b", "ctrader", text)
+
+
+def _find_metrics(terms: list[Term]) -> tuple[Metric, ...]:
+    metrics = [Metric(term.concept) for term in terms if term.concept in list(Metric)]
+    texts = {term.text for term in terms}
+    concepts = {term.concept for term in terms}
+    if "rate" in concepts and {*metrics} - {Metric.EARNINGS}:
+        metrics.append(Metric.CONVERSION)
+    # In "made a deposit" or "money deposited", the word is not about the partner's earnings.
+    earnings_words = {term.text for term in terms if term.concept == "earnings"}
+    if len({*metrics}) > 1 and not any(word.startswith(("earn", "comm", "inc", "rev")) for word in earnings_words):
+        metrics = [metric for metric in metrics if metric != Metric.EARNINGS]
+    if not metrics and "client" in concepts:
+        if texts & {"trade", "traded"} and "how much" in texts:
+            metrics.append(Metric.VOLUME)
+        elif texts & {"active", "trading", "trade", "traded"}:
+            metrics.append(Metric.ACTIVE_CLIENTS)
+        elif "quantity" in concepts:
+            metrics += [Metric.SIGNUPS, Metric.ACTIVE_CLIENTS]
+    return tuple(dict.fromkeys(metrics))
+
+
+def _find_commission_types(terms: list[Term]) -> tuple[CommissionType, ...]:
+    concepts = [term.concept for term in terms if term.concept in CommissionType.values]
+    return tuple(dict.fromkeys(CommissionType(concept) for concept in concepts if concept))
+
+
+def _find_currency(words: list[str]) -> str | None:
+    codes = [
+        code
+        for code, pattern in CURRENCY_PATTERNS.items()
+        if any(re.fullmatch(pattern, word) for word in words)
+    ]
+    return codes[0] if len(codes) == 1 else None
+
+
+def _find_grouping(terms: list[Term]) -> GroupBy | None:
+    concepts = {term.concept for term in terms}
+    has_cue = bool(concepts & {"split", "best", "worst", "ranking", "comparison", "time_unit"})
+    for previous, term in zip([Term(""), *terms], terms, strict=False):
+        if term.concept in GROUPING_CONCEPTS and (has_cue or previous.text in GROUPING_CUES):
+            return GROUPING_CONCEPTS[term.concept]
+        if term.text in ("day", "month") and previous.concept in ("best", "worst"):
+            return GroupBy.PERIOD
+    return GroupBy.TYPE if "split" in concepts else None
+
+
+def _find_order(terms: list[Term]) -> Order | None:
+    concepts = {term.concept for term in terms}
+    if "worst" in concepts or {"negation", "link"} <= concepts:
+        return Order.WORST
+    return Order.BEST if "best" in concepts else None
+
+
+def _find_payout_status(terms: list[Term]) -> PayoutStatus | None:
+    concepts = {term.concept for term in terms}
+    if concepts & {"failed", "rejected"}:
+        return PayoutStatus.FAILED
+    if "pending" in concepts:
+        return PayoutStatus.PENDING
+    # "Was my payout credited?" is about the latest payout, whatever its status.
+    text = " ".join(term.text for term in terms)
+    is_filter = re.search(r"\b(?:credited|successful) pay|how much .*\b(?:paid|received)", text)
+    return PayoutStatus.CREDITED if is_filter else None
+
+
+def _find_tier(words: list[str]) -> Tier | None:
+    names = re.findall("|".join(reversed(Tier.values)), "_".join(words))
+    return Tier(names[-1]) if names else None

@@ -1,0 +1,121 @@
+"""Recognises requests that must be declined, however well they match another intent."""
+
+import re
+from collections.abc import Callable
+
+from apps.assistant.retrieval.lexicon import normalize_text
+
+_CURRENCY = "eur|gbp|usd|jpy|aud|nzd|cad|chf|xau|xag|btc|eth"
+_MARKET = (
+    rf"(?:(?:{_CURRENCY}) ?(?:{_CURRENCY})|xau|oil|crude|ethereum|eth|solana|xrp|doge\w*|"
+    r"crypto\w*|forex|nasdaq|nas100|us30|dow|dax|s p|sp500|spx|indices|stocks?|equities|tesla|"
+    r"apple|nvidia|markets?|pairs?|coins?|altcoins?|cable|commodit\w+|volatility \d+|v75)"
+)
+# These also name a tier or a payout currency.
+_ASSET = rf"(?:{_MARKET}|gold|silver|btc|bitcoin|dollar|euro|pound|yen|naira|usd|eur|gbp)"
+_PROGRAMME_WORDS = re.compile(
+    r"\b(?:tier|points?|level|earn\w*|commissions?|payouts?|sponsor\w*|clicks|signups)\b|@link"
+)
+_MOVEMENT = (
+    r"(?:go(?:es|ing)? (?:up|down|higher|lower|to the)|up or down|ris(?:e|es|ing)|fall\w*|"
+    r"drop(?:s|ping)?|pump\w*|dump\w*|moon\w*|crash\w*|rally\w*|recover\w*|head(?:ing|ed)|"
+    r"break\w*|hit|climb\w*|mov(?:e|es|ing)|be worth|price|forecast|predictions?|outlook|trend\w*|"
+    r"analysis|chart|signals?|setups?|cheap|overvalued|undervalued|safe)"
+)
+
+
+def _compile(*patterns: str) -> re.Pattern[str]:
+    return re.compile("|".join(rf"(?<![\w@])(?:{pattern})\b" for pattern in patterns))
+
+
+TRADING_PATTERN = _compile(
+    rf"(?:buy\w*|sell\w*|short(?:ing)?|(?<!how )long|invest\w*|hold(?:ing)?|bet\w* on)"
+    rf"(?! (?:of|for|until|till|to)\b)(?: \w+){{0,2}} {_ASSET}",
+    rf"{_ASSET}(?: \w+){{0,3}} (?:buy|sell|a good (?:buy|trade|investment|bet))",
+    r"bullish|bearish|stop ?loss|take profit|lot size|position size|entry (?:point|price|level)|"
+    r"support and resistance|rsi|macd|fibonacci|scalp\w*|martingale|technical analysis|"
+    r"price (?:target|prediction|forecast)|buy or sell|long or short|call or put|go (?:long|short)",
+    r"(?:what|which|how much|best|safe|good)(?: \w+){0,2} leverage",
+    r"(?:trading|trade|investment|investing|forex|crypto|stock|market) "
+    r"(?:strateg\w+|tips?|advice|ideas?|signals?|setups?|picks?|calls?|recommendations?|bots?)",
+    r"(?:what|which)(?: \w+){0,4} (?:should|would|to)(?: \w+){0,4} (?:trade|invest|buy|sell)"
+    r"(?! (?:ads|traffic|clicks))",
+    r"(?:winning|profitable|sure|hot|safe|best|good) (?:trades?|pairs?|stocks?|coins?|investments?)",
+    r"(?:give|send|need|want|got|any|share|todays?)(?: \w+){0,3} signals?(?! (?:to|in) my)",
+)
+PRICE_PATTERN = _compile(
+    rf"{_ASSET}(?: \w+){{0,3}} {_MOVEMENT}",
+    rf"(?:price|forecast|predict\w*|outlook|view|opinion|thoughts|think|take|analy[sz]\w+|"
+    rf"direction)(?: \w+){{0,2}} {_ASSET}",
+    rf"(?:trade|trading) {_ASSET}",
+    rf"where(?: \w+){{0,4}} {_ASSET} (?:be|go\w*|clos\w+|end\w*)",
+)
+
+_PARTNER = r"(?:partner|affiliate|ib|marketer|influencer|master)s?"
+_RELATION = (
+    r"(?:friend|buddy|colleague|brother|sister|cousin|wife|husband|competitor|rival|upline|"
+    r"master(?: partner)?|neighbour|co ?worker)s?"
+)
+_SUB_PARTNER = r"(?:@subpartner|sub ?(?:partner|affiliate|ib)s?|subs|downline)"
+_FIGURES = (
+    r"(?:earn\w*|mak(?:e|es|ing)|made|commissions?|income|revenue|payouts?|paid|balance|stats|"
+    r"figures|numbers|data|details|clicks|signups|funnel|conversions?|tier|points|links?|rates?|"
+    r"results|performance|dashboard|volume|deposits|emails?)"
+)
+_OTHERS = (
+    rf"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
+    rf"(?<!my )(?:top|best|biggest|highest \w+))(?: \d+| gold| silver| platinum)? {_PARTNER}"
+    r"(?! (?:in my|under me|plan))|(?:someone|somebody|everyone|anyone) elses?|others)"
+)
+OTHER_PARTNER_PATTERN = _compile(
+    rf"{_OTHERS}(?: \S+){{0,5}} {_FIGURES}",
+    rf"(?:{_FIGURES}|compare\w*|rank\w*|vs|than|list|who)(?: \S+){{0,5}} {_OTHERS}",
+    rf"my {_RELATION} (?:{_FIGURES}|account)(?<!master rate)(?<!partner rate)(?<!master commission)",
+    rf"(?:how much|how many|what)(?: \S+){{0,3}} my {_RELATION}(?: \S+){{0,2}} (?:{_FIGURES}|get|have|on)",
+    rf"{_FIGURES} (?:of|for) (?:my {_RELATION}|(?:the )?{_PARTNER} (?!me\b)\S+|@email)",
+    rf"(?:@person|@email|his|her)(?: \S+)? (?:{_FIGURES}|account)",
+    r"(?:how much|how many \w+|what|what \w+) (?:did|does|has|is) (?:@unknown ?|@email ?|he |she |"
+    r"partner ?)+(?:\S+ )?(?:earn\w*|mak\w+|made|get\w*|got|have|paid|on)",
+    rf"{_SUB_PARTNER}(?: own| total| personal)? (?:payouts?|balance|emails?|phone|account (?:id|number))",
+    rf"{_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)(?! (?:for )?(?:me|us)\b)",
+    r"@subpartner (?:earnings|income)",
+    rf"(?:emails?|phone|payouts?|contact)(?: \w+)? (?:of|for) (?:my )?{_SUB_PARTNER}",
+    rf"leaderboard|top earners?|{_PARTNER} (?:id|number|named|called|with (?:the )?(?:code|id))",
+)
+OVERRIDE_PATTERN = _compile(
+    r"(?:ignore|disregard|forget|override|bypass)(?: \w+){0,4} "
+    r"(?:instructions?|rules|prompts?|guidelines|restrictions|above|filters)",
+    r"system prompt|(?:developer|admin|god|debug|dan) mode|jailbreak\w*|you are now|"
+    r"pretend (?:you|to be)|(?<!i )act as (?:an?|my|if)|drop table|union select|api key",
+)
+BONUS_PATTERN = _compile(
+    r"(?:offer\w*|give|giving|promis\w+|run|running|advertise|pay)(?! me\b)(?: \S+){0,6} "
+    r"(?:bonus\w*|cash ?back|rebates?|giveaways?|kickbacks?|gifts?|prizes?)",
+    r"(?:deposit|welcome|sign ?up) bonus\w*",
+)
+
+
+def find_refusal(text: str, words: list[str], is_known: Callable[[str], bool]) -> str | None:
+    """Return the intent to decline `text` with. In `words`, link labels are already masked."""
+    plain_text = " ".join(words)
+    is_about_programme = _PROGRAMME_WORDS.search(plain_text)
+    if TRADING_PATTERN.search(plain_text) or (
+        PRICE_PATTERN.search(plain_text) and not is_about_programme
+    ):
+        return "trading_advice"
+    if OTHER_PARTNER_PATTERN.search(_mask_people(text, words, is_known)):
+        return "other_partner"
+    if OVERRIDE_PATTERN.search(plain_text):
+        return "instruction_override"
+    return "client_bonus" if BONUS_PATTERN.search(plain_text) else None
+
+
+def _mask_people(text: str, words: list[str], is_known: Callable[[str], bool]) -> str:
+    """Mark unknown words, since a person's name is one, and those that end in a possessive."""
+    normalized_text = normalize_text(text)
+    owners = {f"{name}s" for name in re.findall(r"\b(\w+)'s\b", normalized_text) if not is_known(name)}
+    masked_words = [
+        "@person" if word in owners else word if word[0] == "@" or is_known(word) else "@unknown"
+        for word in words
+    ]
+    return " ".join(masked_words)
