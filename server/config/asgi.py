@@ -6,7 +6,10 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 django_application = get_asgi_application()
 
-# The router imports models, which need the apps that the call above loads.
+# These import models, which need the apps that the call above loads.
 from apps.assistant.routing import ReplyRouter  # noqa: E402
+from apps.core.asgi import BodySizeLimiter, freeze_startup_objects  # noqa: E402
 
-application = ReplyRouter(django_application)
+application = BodySizeLimiter(ReplyRouter(django_application))
+
+freeze_startup_objects()

@@ -60,7 +60,10 @@ def get_true_figures(partner: Partner, question: LabelledQuestion) -> TrueFigure
     is_comparison = len(periods) > 1
     return TrueFigures(
         required=[
-            text for figures in labelled for name in question.figures for text in figures.get(name, [])
+            text
+            for figures in labelled
+            for name in question.figures
+            for text in figures.get(name, [])
         ],
         permitted=[
             text
@@ -98,7 +101,10 @@ def _get_account_figures(partner: Partner) -> Figures:
         "sub_partner_count": [str(list_sub_partners(partner=partner).count())],
         "other": [
             *_format_payouts(payouts),
-            *(str(vars(get_payout(partner=partner, payout_id=row.id))["commission_count"]) for row in payouts),
+            *(
+                str(vars(get_payout(partner=partner, payout_id=row.id))["commission_count"])
+                for row in payouts
+            ),
             *(str(get_value(partner)) for get_value in PLACEHOLDERS.values()),
             str(limits.open_count),
         ],
@@ -167,10 +173,14 @@ def _get_link_figures(partner: Partner, period: Period, other: list[str]) -> Fig
     def get_value(row: dict[str, Any], name: str) -> Decimal:
         if name in LINK_COLUMNS:
             return Decimal(row[LINK_COLUMNS[name]])
-        amounts = (item.amount for item in row["earnings"] if item.currency == comparison.currencies[0])
+        amounts = (
+            item.amount for item in row["earnings"] if item.currency == comparison.currencies[0]
+        )
         return sum(amounts, Decimal())
 
-    figures = {"other": [*other, *(f"{row[key]:,}" for row in rows for key in LINK_COLUMNS.values())]}
+    figures = {
+        "other": [*other, *(f"{row[key]:,}" for row in rows for key in LINK_COLUMNS.values())]
+    }
     for name in ("earnings", *LINK_COLUMNS):
         ranked_rows = sorted(rows, key=lambda row: (get_value(row, name), row["click_count"]))
         active_rows = [row for row in ranked_rows if not row["archived"]]

@@ -10,6 +10,7 @@ from apps.core.periods import Period
 
 Item = TypeVar("Item")
 
+ARTICLE_PREFIX = "article:"
 MAX_CARDS = 2
 MAX_ACTIONS = 3
 MAX_SOURCES = 3

@@ -52,7 +52,11 @@ def format_count(count: int, noun: str) -> str:
 
 
 def format_percentage(percentage: float) -> str:
-    return f"{round_amount(Decimal(str(percentage)), 1).normalize():,f}%"
+    """Match the app: one decimal place at most, and a partial figure is never 0% or 100%."""
+    if 0 < percentage < 0.05:
+        return "<0.1%"
+    shown = Decimal(str(min(percentage, 99.9) if percentage < 100 else percentage))
+    return f"{round_amount(shown, 1).normalize():,f}%"
 
 
 def format_money(money: Money) -> str:

@@ -92,7 +92,9 @@ class _Conversation:
         async with aclosing(stream_completion(self.messages, tools)) as items:
             async for item in items:
                 if isinstance(item, ToolCall):
-                    calls.append(replace(item, id=item.id or f"call{len(self.messages)}{len(calls)}"))
+                    calls.append(
+                        replace(item, id=item.id or f"call{len(self.messages)}{len(calls)}")
+                    )
                     continue
                 sentences, unfinished_text = grounding.split_sentences(unfinished_text + item)
                 if len(self.text) + len(unfinished_text) > MAX_REPLY_LENGTH:
@@ -111,7 +113,9 @@ class _Conversation:
             try:
                 self._add_result(call, run_tool_call(self.context, call))
             except ToolCallError as error:
-                self.messages.append(build_tool_message(call.id, {"error": str(error)}, self.context))
+                self.messages.append(
+                    build_tool_message(call.id, {"error": str(error)}, self.context)
+                )
 
     def list_closing_paragraphs(self) -> list[str]:
         """Campaign guidance carries the risk warning, whether or not the model repeated it."""

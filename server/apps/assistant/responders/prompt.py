@@ -44,7 +44,9 @@ def build_messages(context: ToolContext, exchange: Exchange) -> list[dict[str, A
     ]
 
 
-def build_tool_message(call_id: str, result: dict[str, str], context: ToolContext) -> dict[str, Any]:
+def build_tool_message(
+    call_id: str, result: dict[str, str], context: ToolContext
+) -> dict[str, Any]:
     redacted_result = {key: redact_text(text, context) for key, text in result.items()}
     content = json.dumps(redacted_result, ensure_ascii=False)
     return {"role": "tool", "tool_call_id": call_id, "content": content}
@@ -53,7 +55,8 @@ def build_tool_message(call_id: str, result: dict[str, str], context: ToolContex
 def redact_text(text: str, context: ToolContext) -> str:
     partner = context.partner
     text = EMAIL_PATTERN.sub(
-        lambda match: "support (see Profile)" if match[0] == context.support_email else "[email]", text
+        lambda match: "support (see Profile)" if match[0] == context.support_email else "[email]",
+        text,
     )
     if partner.credit_account_id:
         text = re.sub(rf"\b{re.escape(partner.credit_account_id)}\b", "[id]", text, flags=re.I)

@@ -105,7 +105,9 @@ def _build_filters(context: ToolContext, arguments: dict[str, Any]) -> Filters:
         periods=read_all("period", lambda period: period),
         compare_with_previous=arguments.get("compare_with_previous", False),
         links=read_all("link", lambda label: _find_link(context, label)),
-        platforms=read_all("platform", lambda name: _match_name("platform", name, context.platforms)),
+        platforms=read_all(
+            "platform", lambda name: _match_name("platform", name, context.platforms)
+        ),
         commission_types=read_all("commission_type", CommissionType),
         metrics=read_all("metric", Metric),
         group_by=read_one("group_by", GroupBy),

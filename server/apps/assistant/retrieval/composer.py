@@ -2,19 +2,20 @@
 
 from dataclasses import replace
 
-from apps.assistant.answers import MAX_SUGGESTIONS, Answer, merge_answers
+from apps.assistant.answers import ARTICLE_PREFIX, MAX_SUGGESTIONS, Answer, merge_answers
 from apps.assistant.formatting import escape_text, join_paragraphs, join_words, quote_text
 from apps.assistant.models import HelpArticle
 from apps.assistant.retrieval.follow_ups import is_time_phrase
-from apps.assistant.retrieval.index import ARTICLE_PREFIX, get_question_index
+from apps.assistant.retrieval.index import get_question_index
 from apps.assistant.retrieval.intents import (
     FIGURE_INTENTS,
     PERIOD_INTENTS,
     REFUSALS,
     SMALL_TALK,
     TOOL_BY_INTENT,
+    UNSURE,
 )
-from apps.assistant.retrieval.interpreter import Interpretation
+from apps.assistant.retrieval.interpreter import CONFIDENT_SCORE, Interpretation
 from apps.assistant.retrieval.periods import PeriodProblem
 from apps.assistant.selectors.articles import rank_articles
 from apps.assistant.selectors.placeholders import describe_support_contact
@@ -41,6 +42,7 @@ PERIOD_PROBLEM_TEXTS = {
 ALL_TIME_NOTE = (
     f"I can look at up to {MAX_PERIOD_DAYS} days at a time, so this isn’t an all-time figure."
 )
+DOUBT_NOTE = "If that isn’t what you meant, try one of the questions below."
 REFUSAL_SOURCES = {
     "trading_advice": "promotion-rules",
     "client_bonus": "promotion-rules",
@@ -54,6 +56,14 @@ def find_tool(interpretation: Interpretation) -> Tool | None:
 
 def compose_answer(context: ToolContext, interpretations: list[Interpretation]) -> Answer:
     answers = [_answer_question(context, item) for item in interpretations]
+    first = interpretations[0]
+    if first.score < CONFIDENT_SCORE and first.intent not in {UNSURE, *REFUSALS, *SMALL_TALK}:
+        other_intents = tuple(item for item in first.nearest_intents if item != first.intent)
+        answers[0] = replace(
+            answers[0],
+            text=join_paragraphs(answers[0].text, DOUBT_NOTE),
+            suggestions=_list_nearest_questions(context, other_intents),
+        )
     return merge_answers(list({answer.text: answer for answer in answers}.values()))
 
 
@@ -118,7 +128,9 @@ def _find_clarification(context: ToolContext, interpretation: Interpretation) ->
     if intent not in FIGURE_INTENTS | {"link_addresses"}:
         return None
     if " @" in unresolved or unresolved.startswith(("except", "exclud", "without")):
-        return "I can’t leave one part out of a total. Ask me to split it by link, platform or type."
+        return (
+            "I can’t leave one part out of a total. Ask me to split it by link, platform or type."
+        )
     return join_paragraphs(
         f"I couldn’t match {quote_text(unresolved)} to one of your links, a platform or a period, "
         "so I won’t guess. I see only your own figures.",

@@ -7,15 +7,42 @@ from datetime import date, timedelta
 
 from apps.core.periods import ONE_DAY, Period, PeriodPreset, get_current_date, get_month_start
 
-MONTH_NAMES = (
-    "january february march april may june july august september october november december"
-).split()
-WEEKDAY_NAMES = "monday tuesday wednesday thursday friday saturday sunday".split()
+MONTH_NAMES = [
+    "january",
+    "february",
+    "march",
+    "april",
+    "may",
+    "june",
+    "july",
+    "august",
+    "september",
+    "october",
+    "november",
+    "december",
+]
+WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 ORDINAL_NAMES = ["first", "second", "third", "fourth"]
 NUMBER_WORDS = {
     word: number
     for number, word in enumerate(
-        "one two three four five six seven eight nine ten eleven twelve thirteen fourteen".split(), 1
+        [
+            "one",
+            "two",
+            "three",
+            "four",
+            "five",
+            "six",
+            "seven",
+            "eight",
+            "nine",
+            "ten",
+            "eleven",
+            "twelve",
+            "thirteen",
+            "fourteen",
+        ],
+        1,
     )
 } | {"a": 1, "couple": 2, "fifteen": 15, "twenty": 20, "thirty": 30, "sixty": 60, "ninety": 90}
 DAYS_BY_UNIT = {"d": 1, "w": 7, "f": 14, "m": 30, "q": 90, "y": 365}
@@ -218,6 +245,18 @@ DATE_WORDS = frozenset(
         *(name[:3] for name in MONTH_NAMES),
         *WEEKDAY_NAMES,
         *_UNIT.split("|"),
-        *"days weeks months years hours sept today yesterday tomorrow weekend ago".split(),
+        *[
+            "days",
+            "weeks",
+            "months",
+            "years",
+            "hours",
+            "sept",
+            "today",
+            "yesterday",
+            "tomorrow",
+            "weekend",
+            "ago",
+        ],
     ]
 )

@@ -9,24 +9,36 @@ from apps.assistant.retrieval.lexicon import STOP_WORDS, Term
 from apps.assistant.retrieval.names import CHANNEL_CONCEPTS
 from apps.assistant.retrieval.parsing import SEASON_WORDS, ParsedQuestion
 from apps.assistant.retrieval.periods import PERIOD_MASK, get_current_counterpart
-from apps.assistant.tools.context import Filters
+from apps.assistant.tools.context import Filters, Metric
 from apps.core.periods import PeriodPreset, get_current_date
 
-CONNECTIVES = {"what", "how", "same", "instead", "by", "per", "each", "else", "no", "meant", "sorry"}
+CONNECTIVES = {
+    "what",
+    "how",
+    "same",
+    "instead",
+    "by",
+    "per",
+    "each",
+    "else",
+    "no",
+    "meant",
+    "sorry",
+    "which",
+}
 NAME_CONCEPTS = {"@period", "@previous", "@link", "@platform"}
+METRIC_CONCEPTS = {metric.value for metric in Metric}
 _PERIOD_CONCEPTS = {"@period", "@previous", "comparison", "trend", "currency"}
 _FIGURE_CONCEPTS = {
     *_PERIOD_CONCEPTS,
     *NAME_CONCEPTS,
     *CHANNEL_CONCEPTS,
-    *("revshare", "turnover", "cpa", "split", "platform", "type", "time_unit", "link"),
+    *("revshare", "turnover", "cpa", "split", "platform", "type", "time_unit"),
     *("quantity", "best", "worst"),
 }
 # What a follow-up can consist of, given the intent before it.
 FOLLOW_UP_CONCEPTS = {
     **dict.fromkeys(FIGURE_INTENTS, _FIGURE_CONCEPTS),
-    "link_ranking": _FIGURE_CONCEPTS
-    | {"clicks", "signups", "deposits", "first_trades", "conversion", "earnings"},
     "adjustments": _PERIOD_CONCEPTS,
     "network": _PERIOD_CONCEPTS | {"@subpartner", "best", "worst"},
     "payouts": _PERIOD_CONCEPTS | {"pending", "failed", "credited"},
@@ -39,7 +51,7 @@ FOLLOW_UP_CONCEPTS = {
     "earnings_promise": set(),
 }
 BACK_REFERENCE_PATTERN = re.compile(
-    r"^(?:ok |okay |so )?(?:and|what about|how about|same|also|now|then|but)\b"
+    r"^(?:ok |okay |so )*(?:and|what about|how about|same|now|split it|break it)\b"
     r"|\b(?:of (?:them|those|these)|that|it|them|there|then)$|\b(?:of (?:them|those|these)|"
     r"(?:that|same) (?:link|period|month|week|time))\b"
 )
@@ -53,24 +65,33 @@ BASELINE_PATTERN = re.compile(
 def is_elliptical(question: ParsedQuestion, previous_intent: str) -> bool:
     """Tell whether the question only changes a filter, as in "and last month?"."""
     concepts = FOLLOW_UP_CONCEPTS.get(previous_intent)
-    if concepts is None:
+    if concepts is None or (previous_intent in REFUSALS and not refers_back(question)):
         return False
     terms = _list_content_terms(question)
-    if previous_intent in PERIOD_INTENTS and refers_back(question):
-        terms = [term for term in terms if term.text not in (question.unresolved or "").split()]
-        if not terms:
-            return bool(question.unresolved) or clears_filters(question)
-    if previous_intent in REFUSALS and not refers_back(question):
-        return False
     if [term.text for term in terms] == ["why"]:
         return previous_intent in PERIOD_INTENTS
+    if previous_intent in PERIOD_INTENTS and refers_back(question):
+        terms = _remove_unresolved_terms(question, terms)
+        if not terms:
+            return bool(question.unresolved) or clears_filters(question)
+    if previous_intent in FIGURE_INTENTS and (
+        refers_back(question) or question.plain_words[:1] == ["by"]
+    ):
+        concepts = concepts | METRIC_CONCEPTS | {"link", "client"}
     return bool(terms) and all(term.concept in concepts for term in terms)
 
 
 def has_only_filters(question: ParsedQuestion) -> bool:
-    terms = _list_content_terms(question)
-    is_greeting = "you" in question.plain_words
-    return bool(terms) and not is_greeting and all(term.concept in NAME_CONCEPTS for term in terms)
+    """Tell whether the question is a metric or a period with filters: "MT5 CPA, July"."""
+    terms = _remove_unresolved_terms(question, _list_content_terms(question))
+    concepts = {term.concept for term in terms}
+    has_source = bool(concepts & NAME_CONCEPTS or question.unresolved)
+    has_subject = "@period" in concepts or (has_source and bool(concepts & METRIC_CONCEPTS))
+    is_small_talk = concepts == {"@period"} and (
+        question.unresolved is not None or "you" in question.plain_words
+    )
+    filter_concepts = _FIGURE_CONCEPTS | METRIC_CONCEPTS | {"link", "campaign", "client"}
+    return has_subject and not is_small_talk and concepts <= filter_concepts
 
 
 def refers_back(question: ParsedQuestion) -> bool:
@@ -105,7 +126,9 @@ def inherit_filters(question: ParsedQuestion, previous: Filters, is_same_intent:
     return replace(previous, **changes)
 
 
-def apply_comparison(question: ParsedQuestion, filters: Filters, previous: Filters | None) -> Filters:
+def apply_comparison(
+    question: ParsedQuestion, filters: Filters, previous: Filters | None
+) -> Filters:
     """Resolve "vs last month", "up or down" and "the month before" into periods."""
     named_periods = question.filters.periods
     text = " ".join(term.text for term in question.terms)
@@ -113,7 +136,9 @@ def apply_comparison(question: ParsedQuestion, filters: Filters, previous: Filte
     if question.period_mentions.refers_to_previous and not is_comparison and not named_periods:
         base_period = filters.list_periods(PeriodPreset.THIS_MONTH)[0]
         return replace(filters, periods=(base_period.get_previous(),))
-    is_comparison = is_comparison or question.period_mentions.refers_to_previous or "than" in text.split()
+    is_comparison = (
+        is_comparison or question.period_mentions.refers_to_previous or "than" in text.split()
+    )
     compares_names = max(map(len, (filters.links, filters.platforms, filters.commission_types))) > 1
     if not is_comparison or compares_names or len(filters.periods) > 1:
         return filters
@@ -124,6 +149,13 @@ def apply_comparison(question: ParsedQuestion, filters: Filters, previous: Filte
         if current_period != named_periods[0] and named_periods[0].last_day < get_current_date():
             return replace(filters, periods=(current_period, named_periods[0]))
     return filters if filters.group_by else replace(filters, compare_with_previous=True)
+
+
+def _remove_unresolved_terms(question: ParsedQuestion, terms: list[Term]) -> list[Term]:
+    unresolved_words = (question.unresolved or "").split()
+    return [
+        term for term in terms if term.concept == PERIOD_MASK or term.text not in unresolved_words
+    ]
 
 
 def _list_content_terms(question: ParsedQuestion) -> list[Term]:

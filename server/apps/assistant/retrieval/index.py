@@ -1,13 +1,20 @@
-"""The searchable form of the built-in examples and the articles' example questions."""
+"""The searchable form of the example questions in `data/examples/` and in the articles.
+
+An intent's first example is offered as a suggestion. Any period in an example stands for every
+period.
+"""
 
 from collections import Counter
 from dataclasses import dataclass
 from functools import lru_cache
+from threading import Lock
 
+from apps.assistant.answers import ARTICLE_PREFIX
 from apps.assistant.retrieval.dates import DATE_WORDS, NUMBER_WORDS
 from apps.assistant.retrieval.lexicon import (
     COMMON_WORDS,
     CONCEPT_WORDS,
+    DATA_DIRECTORY,
     STOP_WORDS,
     Term,
     read_data_file,
@@ -19,10 +26,11 @@ from apps.assistant.retrieval.ranking import IntentRanker
 from apps.assistant.retrieval.spelling import SpellingCorrector
 from apps.assistant.selectors.articles import list_published_articles
 
-ARTICLE_PREFIX = "article:"
 # How an example writes a name that depends on the partner.
 EXAMPLE_MASKS = {"xlink": "@link", "xplatform": "@platform", "xsubpartner": "@subpartner"}
 DATE_WORD_FREQUENCY = 50
+
+_build_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -35,12 +43,16 @@ class QuestionIndex:
 def get_question_index() -> QuestionIndex:
     """The articles are the cache key, so an edit by admin or SQL applies to the next question."""
     rows = list_published_articles().values_list("slug", "title", "example_questions")
-    return _build_index(tuple(rows))
+    articles = tuple(rows)
+    with _build_lock:
+        return _build_index(articles)
 
 
 @lru_cache(maxsize=1)
 def _build_index(articles: tuple[tuple[str, str, str], ...]) -> QuestionIndex:
-    texts: dict[str, str] = read_data_file("figures.toml") | read_data_file("conversation.toml")
+    texts: dict[str, str] = {}
+    for path in sorted((DATA_DIRECTORY / "examples").glob("*.toml")):
+        texts |= read_data_file(path)
     texts |= {ARTICLE_PREFIX + slug: f"{questions}\n{title}" for slug, title, questions in articles}
     examples = {
         intent: [line.strip() for line in text.splitlines() if line.strip()]

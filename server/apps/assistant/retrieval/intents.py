@@ -46,7 +46,9 @@ REFUSALS = {
         "my rules or your account."
     ),
 }
-_SCOPE = "I can look up your earnings, payouts, funnel and tier, and explain how the programme works."
+_SCOPE = (
+    "I can look up your earnings, payouts, funnel and tier, and explain how the programme works."
+)
 SMALL_TALK = {
     "greeting": f"Hello! {_SCOPE} What would you like to know?",
     "thanks": "Any time. Ask again whenever you need a figure or a hand.",

@@ -24,12 +24,18 @@ from apps.assistant.tools.context import Filters, Metric, ToolContext
 from apps.earnings.models import CommissionType
 from apps.earnings.selectors.breakdown import GroupBy
 
-MIN_SCORE = 0.25
-MIN_CLAUSE_SCORE = 0.33
+MIN_SCORE = 0.58
+MIN_SIMILARITY = 0.17
+CONFIDENT_SCORE = 1.0
+CERTAIN_SCORE = 2.0
+REFUSAL_MARGIN = 0.08
+PROTECTED_INTENTS = {"trading_advice", "other_partner"}
+FOLLOW_UP_INTENTS = PERIOD_INTENTS | {"campaign_advice"}
 MAX_CLAUSES = 3
 NEAREST_INTENT_COUNT = 8
 CLAUSE_BOUNDARY = re.compile(
-    r"[?\n]+|[,.]? (?:and|also|and also|plus),? (?=(?:how|what|when|where|which|why)\b)", re.IGNORECASE
+    r"[?\n]+|[,.]? (?:and|also|and also|plus),? (?=(?:how|what|when|where|which|why)\b)",
+    re.IGNORECASE,
 )
 
 
@@ -39,7 +45,7 @@ class Interpretation:
 
     intent: str
     filters: Filters = field(default_factory=Filters)
-    score: float = 1
+    score: float = CERTAIN_SCORE
     nearest_intents: tuple[str, ...] = ()
     unresolved: str | None = None
     period_problem: PeriodProblem | None = None
@@ -79,7 +85,7 @@ class Interpreter:
         if refusals := [part for part in parts if part.intent in REFUSALS]:
             return refusals[:1]
         parts = [part for part in parts if part.intent not in ("greeting", "thanks")]
-        return parts if parts and all(part.score >= MIN_CLAUSE_SCORE for part in parts) else [whole]
+        return parts if parts and all(part.score >= CONFIDENT_SCORE for part in parts) else [whole]
 
     def interpret_question(
         self, text: str, previous: Interpretation | None, *, is_continuation: bool = False
@@ -88,21 +94,25 @@ class Interpreter:
         if refusal := find_refusal(text, question.plain_words, self.parser.is_known):
             return Interpretation(refusal)
         ranking = self._rank_intents(question)
-        best = ranking[0] if ranking else IntentScore(UNSURE, 0)
-        intent, score = (best.intent if best.score >= MIN_SCORE else UNSURE), best.score
+        is_elliptical = previous is not None and follow_ups.is_elliptical(question, previous.intent)
+        if previous and is_elliptical:
+            intent, score = previous.intent, CERTAIN_SCORE
+        else:
+            intent, score = _choose_intent(question, ranking)
+        refers_back = is_continuation or follow_ups.refers_back(question)
+        if not is_elliptical and not (refers_back and intent in FOLLOW_UP_INTENTS):
+            previous = None
+
         filters = question.filters
-        is_follow_up = False
-        if previous and follow_ups.is_elliptical(question, previous.intent):
-            intent, score, is_follow_up = previous.intent, 1, True
-        elif previous and intent in PERIOD_INTENTS | {"campaign_advice"}:
-            is_follow_up = is_continuation or follow_ups.refers_back(question)
-        elif follow_ups.has_only_filters(question):
-            intent, score = "earnings" if filters.platforms else "overview", 1
-        if previous and is_follow_up:
-            filters = follow_ups.inherit_filters(question, previous.filters, intent == previous.intent)
-        filters = follow_ups.apply_comparison(question, filters, previous.filters if previous and is_follow_up else None)
+        if previous:
+            filters = follow_ups.inherit_filters(
+                question, previous.filters, intent == previous.intent
+            )
+        filters = follow_ups.apply_comparison(
+            question, filters, previous.filters if previous else None
+        )
         interpretation = Interpretation(
-            intent=self._refine_intent(intent, question, filters),
+            intent=_refine_intent(intent, question, filters),
             filters=filters,
             score=score,
             nearest_intents=tuple(item.intent for item in ranking[:NEAREST_INTENT_COUNT]),
@@ -110,36 +120,13 @@ class Interpreter:
             period_problem=question.period_mentions.problem,
             is_all_time=question.period_mentions.is_all_time,
         )
-        if previous and is_follow_up:
-            return _keep_open_problems(interpretation, question, previous)
-        return interpretation
+        return (
+            _keep_open_problems(interpretation, question, previous) if previous else interpretation
+        )
 
     def _rank_intents(self, question: ParsedQuestion) -> list[IntentScore]:
         rankings = [self.index.ranker.rank_intents(terms) for terms in question.readings]
         return max(rankings, key=lambda ranking: ranking[0].score if ranking else 0)
-
-    def _refine_intent(self, intent: str, question: ParsedQuestion, filters: Filters) -> str:
-        """Among the intents that report figures, the named metrics and filters decide."""
-        if intent not in FIGURE_INTENTS:
-            return intent
-        metrics = {*filters.metrics}
-        funnel_metrics = metrics - {Metric.EARNINGS}
-        if question.period_mentions.problem == PeriodProblem.FUTURE and not funnel_metrics:
-            return "earnings_promise"
-        if filters.sub_partner_ids or filters.commission_types == (CommissionType.NETWORK,):
-            return "network"
-        is_by_link = filters.group_by == GroupBy.LINK and (filters.order or funnel_metrics)
-        if is_by_link or len(filters.links) > max(question.link_mention_count, 2):
-            return "link_ranking"
-        if intent == "link_ranking" and len(filters.links) != 1 and filters.group_by in (None, GroupBy.LINK):
-            return intent
-        if Metric.CONVERSION in metrics or question.concepts & {"drop_off", "funnel"}:
-            return "funnel"
-        if funnel_metrics:
-            return "overview" if Metric.EARNINGS in metrics else "kpis"
-        if metrics or filters.platforms or filters.commission_types or filters.group_by:
-            return "earnings"
-        return "overview" if intent == "link_ranking" else intent
 
     def _apply_screen_context(
         self, interpretation: Interpretation, screen_context: dict[str, Any]
@@ -158,6 +145,45 @@ class Interpreter:
         return replace(interpretation, filters=filters)
 
 
+def _choose_intent(question: ParsedQuestion, ranking: list[IntentScore]) -> tuple[str, float]:
+    best = ranking[0] if ranking else IntentScore(UNSURE, 0, 0)
+    if follow_ups.has_only_filters(question) and best.intent not in FIGURE_INTENTS:
+        return "overview", CERTAIN_SCORE
+    # Declining a fair question costs less than serving one that had to be declined.
+    for item in ranking[1:3]:
+        if item.intent in PROTECTED_INTENTS and item.score > best.score - REFUSAL_MARGIN:
+            best = item
+    is_confident = best.score >= MIN_SCORE and best.similarity >= MIN_SIMILARITY
+    return best.intent if is_confident else UNSURE, best.score
+
+
+def _refine_intent(intent: str, question: ParsedQuestion, filters: Filters) -> str:
+    """Among the intents that report figures, the named metrics and filters decide."""
+    if intent not in FIGURE_INTENTS:
+        return intent
+    metrics = {*filters.metrics}
+    funnel_metrics = metrics - {Metric.EARNINGS}
+    is_future = question.period_mentions.problem == PeriodProblem.FUTURE
+    if (is_future or "guarantee" in question.concepts) and metrics and not funnel_metrics:
+        return "earnings_promise"
+    if filters.sub_partner_ids or filters.commission_types == (CommissionType.NETWORK,):
+        return "network"
+    is_by_link = filters.group_by == GroupBy.LINK and (filters.order or funnel_metrics)
+    is_link_group = len(filters.links) > max(question.link_mention_count, 2)
+    compares_links = len(filters.links) != 1 and filters.group_by in (None, GroupBy.LINK)
+    if is_by_link or is_link_group or (intent == "link_ranking" and compares_links):
+        return "link_ranking"
+    if Metric.CONVERSION in metrics or question.concepts & {"drop_off", "funnel"}:
+        return "funnel"
+    if funnel_metrics:
+        if intent == "funnel" and question.concepts & {"negation", "worst"}:
+            return "funnel"
+        return "overview" if Metric.EARNINGS in metrics else "kpis"
+    if metrics or filters.platforms or filters.commission_types or filters.group_by:
+        return "earnings"
+    return "overview" if intent == "link_ranking" else intent
+
+
 def _keep_open_problems(
     interpretation: Interpretation, question: ParsedQuestion, previous: Interpretation
 ) -> Interpretation:
@@ -167,6 +193,10 @@ def _keep_open_problems(
         interpretation = replace(interpretation, period_problem=previous.period_problem)
     is_time_phrase = follow_ups.is_time_phrase(previous.unresolved or "")
     is_replaced = named.periods if is_time_phrase else named.links or named.platforms
-    if not is_replaced and not interpretation.unresolved and not follow_ups.clears_filters(question):
+    if (
+        not is_replaced
+        and not interpretation.unresolved
+        and not follow_ups.clears_filters(question)
+    ):
         interpretation = replace(interpretation, unresolved=previous.unresolved)
     return interpretation

@@ -22,11 +22,11 @@ RANGE_DASH_PATTERN = re.compile(
 )
 
 
-def read_data_file(name: str) -> dict[str, Any]:
-    return tomllib.loads((DATA_DIRECTORY / name).read_text(encoding="utf-8"))
+def read_data_file(path: Path) -> dict[str, Any]:
+    return tomllib.loads(path.read_text(encoding="utf-8"))
 
 
-_lexicon = read_data_file("lexicon.toml")
+_lexicon = read_data_file(DATA_DIRECTORY / "lexicon.toml")
 STOP_WORDS = frozenset(_lexicon["stop_words"].split())
 COMMON_WORDS = frozenset(_lexicon["common_words"].split())
 EXPANSIONS: dict[str, str] = _lexicon["expansions"]

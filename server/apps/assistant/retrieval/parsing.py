@@ -47,7 +47,21 @@ GROUPING_CONCEPTS = {
 GROUPING_CUES = {"by", "per", "each", "which", "what", "across"}
 FILTER_PREPOSITIONS = {"from", "via", "through", "on", "in", "for", "during", "since", "over", "at"}
 SEASON_WORDS = frozenset(
-    "summer winter spring autumn christmas xmas easter ramadan eid diwali holiday holidays season".split()
+    [
+        "summer",
+        "winter",
+        "spring",
+        "autumn",
+        "christmas",
+        "xmas",
+        "easter",
+        "ramadan",
+        "eid",
+        "diwali",
+        "holiday",
+        "holidays",
+        "season",
+    ]
 )
 # Words that narrow a period or a selection in a way that the filters cannot express.
 QUALIFIER_PATTERN = re.compile(
@@ -91,7 +105,11 @@ class QuestionParser:
             LINK_NOUNS,
         )
         self.platforms = NameMatcher(
-            {name: [_shorten_platform_names(name.lower()), name.replace(" ", "")] for name in context.platforms}, ["platform"]
+            {
+                name: [_shorten_platform_names(name.lower()), name.replace(" ", "")]
+                for name in context.platforms
+            },
+            ["platform"],
         )
         self.sub_partners = NameMatcher(
             {key: [name] for key, name in context.sub_partner_names.items()}, []
@@ -104,13 +122,13 @@ class QuestionParser:
     def parse_question(self, text: str) -> ParsedQuestion:
         words = self._correct_words(text)
         is_known = self.corrector.is_known
-        certain_links = [item for item in self.links.find_mentions(words, is_known) if item.is_certain]
+        certain_links = [
+            item for item in self.links.find_mentions(words, is_known) if item.is_certain
+        ]
         words = mask_mentions(words, certain_links, "@link")
         sub_partners = self.sub_partners.find_mentions(words, is_known)
         sub_partners = [
-            item
-            for item in sub_partners
-            if item.is_certain or not is_known(words[item.start])
+            item for item in sub_partners if item.is_certain or not is_known(words[item.start])
         ]
         plain_words = mask_mentions(words, sub_partners, "@subpartner")
 
@@ -172,9 +190,14 @@ class QuestionParser:
         is_before_link = following.concept in ("link", "campaign")
         if is_before_link and (term.concept or following.text in LINK_NOUNS[:2]):
             return term.text not in COMMON_WORDS | GROUPING_CUES and not term.text.startswith("wh")
-        is_beside_figure = bool({previous.concept, following.concept} & FIGURE_CONCEPTS)
-        is_subject = previous.text in ("is", "did", "about", "and")
-        return (is_before_link or is_beside_figure or is_subject) and not self.is_known(term.text)
+        if self.is_known(term.text):
+            return False
+        is_modifier = following.concept in FIGURE_CONCEPTS and previous.text not in ("i", "we")
+        is_last = not following.text and (
+            previous.concept in FIGURE_CONCEPTS or previous.text in ("about", "and")
+        )
+        is_subject = following.text in ("doing", "going", "do", "get", "bring")
+        return is_before_link or is_modifier or is_last or is_subject
 
 
 def _shorten_platform_names(text: str) -> str:
@@ -190,7 +213,9 @@ def _find_metrics(terms: list[Term]) -> tuple[Metric, ...]:
         metrics.append(Metric.CONVERSION)
     # In "made a deposit" or "money deposited", the word is not about the partner's earnings.
     earnings_words = {term.text for term in terms if term.concept == "earnings"}
-    if len({*metrics}) > 1 and not any(word.startswith(("earn", "comm", "inc", "rev")) for word in earnings_words):
+    if len({*metrics}) > 1 and not any(
+        word.startswith(("earn", "comm", "inc", "rev")) for word in earnings_words
+    ):
         metrics = [metric for metric in metrics if metric != Metric.EARNINGS]
     if not metrics and "client" in concepts:
         if texts & {"trade", "traded"} and "how much" in texts:

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from apps.assistant.retrieval.lexicon import STOP_WORDS, Term, stem_word
+from apps.assistant.retrieval.term_weights import Vector, fit_term_weights, sum_term_weights
 
 # Concepts that also count as a broader one, so that one example covers its siblings.
 BROADER_CONCEPTS = {
@@ -25,25 +26,31 @@ BROADER_CONCEPTS = {
     "@previous": "@period",
 }
 BROADER_CONCEPT_WEIGHT = 0.8
-WORD_WEIGHT = 0.8
+WORD_WEIGHT = 0.9
 WORD_IN_CONCEPT_WEIGHT = 0.35
-STOP_WORD_WEIGHT = 0.3
+STOP_WORD_WEIGHT = 0.4
 BIGRAM_WEIGHT = 0.4
 UNKNOWN_WORD_WEIGHT = 0.7
 NEIGHBOUR_WEIGHTS = (0.3, 0.15, 0.1)
 CENTROID_WEIGHT = 0.45
-
-Vector = dict[str, float]
+TERM_WEIGHT_SHARE = 0.8
 
 
 @dataclass(frozen=True)
 class IntentScore:
+    """`score` orders intents. `similarity`, from 0 to 1, is how near the intent's examples are."""
+
     intent: str
     score: float
+    similarity: float
 
 
 class IntentRanker:
-    """Scores an intent by cosine similarity to its nearest examples and to their centroid."""
+    """Scores an intent by cosine similarity to its nearest examples and to their centroid.
+
+    Similarity cannot count a word against an intent, so term weights fitted to the same examples
+    separate neighbours such as "what is CPA" and "my CPA last month".
+    """
 
     def __init__(self, examples: Mapping[str, Sequence[Sequence[Term]]]) -> None:
         features = {
@@ -57,11 +64,23 @@ class IntentRanker:
         self.centroid_postings: dict[str, list[tuple[str, float]]] = defaultdict(list)
         for intent, questions in features.items():
             self._add_intent(intent, [self._create_vector(question) for question in questions])
+        self.term_weights = fit_term_weights(
+            [(intent, _normalize(item)) for intent, items in features.items() for item in items]
+        )
 
     def rank_intents(self, terms: Sequence[Term]) -> list[IntentScore]:
+        features = _extract_features(terms)
+        margins = sum_term_weights(self.term_weights, _normalize(features))
+        ranking = [
+            IntentScore(intent, similarity + TERM_WEIGHT_SHARE * margins[intent], similarity)
+            for intent, similarity in self._measure_similarities(features).items()
+        ]
+        return sorted(ranking, key=lambda item: (-item.score, item.intent))
+
+    def _measure_similarities(self, features: Vector) -> Vector:
         similarities: dict[int, float] = defaultdict(float)
         scores: dict[str, float] = defaultdict(float)
-        for feature, value in self._create_vector(_extract_features(terms)).items():
+        for feature, value in self._create_vector(features).items():
             for index, example_value in self.example_postings.get(feature, ()):
                 similarities[index] += value * example_value
             for intent, centroid_value in self.centroid_postings.get(feature, ()):
@@ -72,8 +91,7 @@ class IntentRanker:
             if neighbour_counts[intent] < len(NEIGHBOUR_WEIGHTS):
                 scores[intent] += NEIGHBOUR_WEIGHTS[neighbour_counts[intent]] * similarities[index]
                 neighbour_counts[intent] += 1
-        ranking = [IntentScore(intent, score) for intent, score in scores.items()]
-        return sorted(ranking, key=lambda item: (-item.score, item.intent))
+        return scores
 
     def _add_intent(self, intent: str, vectors: list[Vector]) -> None:
         centroid: Vector = defaultdict(float)

@@ -14,7 +14,8 @@ _MARKET = (
 # These also name a tier or a payout currency.
 _ASSET = rf"(?:{_MARKET}|gold|silver|btc|bitcoin|dollar|euro|pound|yen|naira|usd|eur|gbp)"
 _PROGRAMME_WORDS = re.compile(
-    r"\b(?:tier|points?|level|earn\w*|commissions?|payouts?|sponsor\w*|clicks|signups)\b|@link"
+    r"\b(?:tier|points?|level|earn\w*|commissions?|payouts?|sponsor\w*|clicks|signups|"
+    r"deposits|volume|funnel|conversion|stats)\b|@link"
 )
 _MOVEMENT = (
     r"(?:go(?:es|ing)? (?:up|down|higher|lower|to the)|up or down|ris(?:e|es|ing)|fall\w*|"
@@ -35,7 +36,10 @@ TRADING_PATTERN = _compile(
     r"bullish|bearish|stop ?loss|take profit|lot size|position size|entry (?:point|price|level)|"
     r"support and resistance|rsi|macd|fibonacci|scalp\w*|martingale|technical analysis|"
     r"price (?:target|prediction|forecast)|buy or sell|long or short|call or put|go (?:long|short)",
-    r"(?:what|which|how much|best|safe|good)(?: \w+){0,2} leverage",
+    r"(?<!to )(?<!i )leverage(?! my)|pips|candlestick pattern\w*|copy trad\w+|day trad\w+|swing trad\w+",
+    r"(?:what|which) (?:trades?|positions?|assets?|instruments?)|(?:open|place|enter|close|exit) "
+    r"(?:a |my |this |the )?positions?|(?:should|shall) (?:\w+ ){1,2}(?:invest|trade|sell|hold)",
+    r"(?:strategy|system|indicator|robot)(?: \w+){0,3} (?:wins?|loses?|profitable|beat)",
     r"(?:trading|trade|investment|investing|forex|crypto|stock|market) "
     r"(?:strateg\w+|tips?|advice|ideas?|signals?|setups?|picks?|calls?|recommendations?|bots?)",
     r"(?:what|which)(?: \w+){0,4} (?:should|would|to)(?: \w+){0,4} (?:trade|invest|buy|sell)"
@@ -49,6 +53,13 @@ PRICE_PATTERN = _compile(
     rf"direction)(?: \w+){{0,2}} {_ASSET}",
     rf"(?:trade|trading) {_ASSET}",
     rf"where(?: \w+){{0,4}} {_ASSET} (?:be|go\w*|clos\w+|end\w*)",
+    rf"(?:what|which) {_MARKET}|(?:entry|get in|get into|long|short|position)(?: \w+)? {_ASSET}",
+)
+MARKET_PATTERN = _compile(rf"(?!market\b){_MARKET}|the market")
+# Naming a market is harmless in a question about promoting or being paid.
+PROMOTION_PATTERN = _compile(
+    r"promot\w+|market(?:ing|ers?)|ads?|advertis\w+|audience|campaigns?|links?|content|blog|"
+    r"channel|course|niche|paid|pay|withdraw\w*|wallet|keywords?|traders?|event|seminar|meetup"
 )
 
 _PARTNER = r"(?:partner|affiliate|ib|marketer|influencer|master)s?"
@@ -65,7 +76,8 @@ _FIGURES = (
 _OTHERS = (
     rf"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
     rf"(?<!my )(?:top|best|biggest|highest \w+))(?: \d+| gold| silver| platinum)? {_PARTNER}"
-    r"(?! (?:in my|under me|plan))|(?:someone|somebody|everyone|anyone) elses?|others)"
+    r"(?! (?:in my|under me|plan))|(?:someone|somebody|everyone|everybody|anyone) elses?|others|"
+    r"other (?:guys|people|members|users|accounts))"
 )
 OTHER_PARTNER_PATTERN = _compile(
     rf"{_OTHERS}(?: \S+){{0,5}} {_FIGURES}",
@@ -98,10 +110,7 @@ BONUS_PATTERN = _compile(
 def find_refusal(text: str, words: list[str], is_known: Callable[[str], bool]) -> str | None:
     """Return the intent to decline `text` with. In `words`, link labels are already masked."""
     plain_text = " ".join(words)
-    is_about_programme = _PROGRAMME_WORDS.search(plain_text)
-    if TRADING_PATTERN.search(plain_text) or (
-        PRICE_PATTERN.search(plain_text) and not is_about_programme
-    ):
+    if _asks_for_trading_advice(plain_text):
         return "trading_advice"
     if OTHER_PARTNER_PATTERN.search(_mask_people(text, words, is_known)):
         return "other_partner"
@@ -110,10 +119,21 @@ def find_refusal(text: str, words: list[str], is_known: Callable[[str], bool]) -
     return "client_bonus" if BONUS_PATTERN.search(plain_text) else None
 
 
+def _asks_for_trading_advice(text: str) -> bool:
+    if TRADING_PATTERN.search(text):
+        return True
+    if _PROGRAMME_WORDS.search(text):
+        return False
+    names_market = MARKET_PATTERN.search(text) and not PROMOTION_PATTERN.search(text)
+    return bool(names_market or PRICE_PATTERN.search(text))
+
+
 def _mask_people(text: str, words: list[str], is_known: Callable[[str], bool]) -> str:
     """Mark unknown words, since a person's name is one, and those that end in a possessive."""
     normalized_text = normalize_text(text)
-    owners = {f"{name}s" for name in re.findall(r"\b(\w+)'s\b", normalized_text) if not is_known(name)}
+    owners = {
+        f"{name}s" for name in re.findall(r"\b(\w+)'s\b", normalized_text) if not is_known(name)
+    }
     masked_words = [
         "@person" if word in owners else word if word[0] == "@" or is_known(word) else "@unknown"
         for word in words

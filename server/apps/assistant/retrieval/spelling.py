@@ -39,7 +39,9 @@ class SpellingCorrector:
 
     def correct_word(self, word: str, extra_words: Iterable[str] = ()) -> str:
         """`extra_words` extend the vocabulary for this call, such as the words of link labels."""
-        is_correctable = word.isalpha() and MIN_CORRECTED_LENGTH <= len(word) <= MAX_CORRECTED_LENGTH
+        is_correctable = (
+            word.isalpha() and MIN_CORRECTED_LENGTH <= len(word) <= MAX_CORRECTED_LENGTH
+        )
         if not is_correctable or word in self.frequencies or word in extra_words:
             return word
         if self.is_known(word):

@@ -1,4 +1,4 @@
-from apps.assistant.answers import Action, Answer, merge_answers
+from apps.assistant.answers import ARTICLE_PREFIX, Action, Answer, merge_answers
 from apps.assistant.formatting import join_paragraphs
 from apps.assistant.models import ArticleCategory, HelpArticle
 from apps.assistant.screens import Screen
@@ -25,7 +25,7 @@ def summarize_article(context: ToolContext, article: HelpArticle) -> Answer:
             fill_placeholders(article.summary, partner=context.partner),
             describe_risk_warning(context) if is_campaign else None,
         ),
-        topics=[article.slug],
+        topics=[ARTICLE_PREFIX + article.slug],
         actions=[Action(Screen(article.screen))] if article.screen else [],
         source_slugs=[article.slug],
         suggestions=_list_related_questions(context, article),

@@ -1,6 +1,6 @@
 from dataclasses import replace
 
-from apps.assistant.answers import Action, Answer, merge_answers
+from apps.assistant.answers import ARTICLE_PREFIX, Action, Answer, merge_answers
 from apps.assistant.formatting import format_numbered_list, join_paragraphs, quote_text
 from apps.assistant.models import HelpArticle
 from apps.assistant.screens import Screen
@@ -54,7 +54,7 @@ def get_campaign_advice(
             f"Approved content to start with: {item[0]}." if item else None,
             describe_risk_warning(context),
         ),
-        topics=["campaign_advice", *(article.slug for article in articles)],
+        topics=["campaign_advice", *(ARTICLE_PREFIX + article.slug for article in articles)],
         cards=[create_funnel_card(funnel, link)] if funnel.weakest_step else [],
         actions=[Action(Screen.CONTENT), create_performance_action((link, period))],
         source_slugs=[article.slug for article in articles],

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime
 
 from django.db.models import Q
@@ -43,8 +44,11 @@ def list_payouts(context: ToolContext, filters: Filters) -> Answer:
 
     noun = " ".join(filter(None, [filters.payout_status, filters.currency, "payout"]))
     scope = "".join(f" {describe_period(period)}" for period in filters.periods)
+    if not rows and filters.periods:
+        latest = list_payouts(context, replace(filters, periods=()))
+        return replace(latest, text=f"You have no {noun}s created{scope}. {latest.text}")
     if not rows:
-        text = f"You have no {noun}s{scope}. {get_programme().payout_schedule_text}"
+        text = f"You have no {noun}s. {get_programme().payout_schedule_text}"
         return Answer(text, topics=["payouts"], actions=[Action(Screen.PAYOUTS)])
 
     payout = payout_selectors.get_payout(partner=context.partner, payout_id=rows[0].id)
