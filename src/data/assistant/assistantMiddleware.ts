@@ -1,9 +1,4 @@
-import {
-  createListenerMiddleware,
-  type Middleware,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { createListenerMiddleware, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../api';
 import type { Dependencies } from '../dependencies';
 import { toApiError } from '../network/apiError';
@@ -39,7 +34,7 @@ const reloadHistory = async (dispatch: Dispatch): Promise<void> => {
 };
 
 /** Sends queued questions one at a time while online, whichever screen is open. */
-export const createAssistantMiddleware = ({ httpClient }: Dependencies): Middleware => {
+export const createAssistantMiddleware = ({ httpClient }: Dependencies) => {
   const listener = createListenerMiddleware<State, Dispatch>();
 
   // Stop, clear and sign-out all end `stream`; cancelling the effect aborts its request.

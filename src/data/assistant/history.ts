@@ -1,7 +1,8 @@
-import type { ChatMessage, ChatMessagePage } from '../api';
-import type { DataThunk } from '../dependencies';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { api, type ChatMessage, type ChatMessagePage } from '../api';
+import type { DataThunk, Dependencies } from '../dependencies';
 import type { ApiError } from '../network/apiError';
-import type { LocalExchange } from './assistantSlice';
+import { replyStopped, type LocalExchange } from './assistantSlice';
 import { MESSAGES_URL } from './streamReply';
 
 export const EMPTY_HISTORY: ChatMessagePage = { results: [], next: null };
@@ -24,6 +25,20 @@ export const fetchOlderPage =
   (cursor: string): DataThunk<Promise<ChatMessagePage>> =>
   (_dispatch, _getState, { httpClient }) =>
     httpClient.request({ url: MESSAGES_URL, params: { cursor } });
+
+/** Empties the thread as soon as the server confirms, without waiting for the reload. */
+export const clearHistory =
+  (): ThunkAction<
+    Promise<void>,
+    { api: ReturnType<typeof api.reducer> },
+    Dependencies,
+    UnknownAction
+  > =>
+  async dispatch => {
+    dispatch(replyStopped());
+    await dispatch(api.endpoints.clearAssistantMessages.initiate()).unwrap();
+    dispatch(api.util.updateQueryData('listAssistantMessages', {}, () => EMPTY_HISTORY));
+  };
 
 /** Replaces the newest messages. Older ones are kept if `page` joins them without a gap. */
 export const mergeNewestPage = (
