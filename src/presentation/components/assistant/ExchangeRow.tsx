@@ -20,21 +20,18 @@ const FollowUps: FC<{ questions: string[] }> = ({ questions }) => {
   const askQuestion = useAskQuestion();
   const isOffline = useIsOffline();
   return (
-    <View style={styles.followUps}>
-      {questions.map(question => (
-        <Touchable
-          key={question}
-          disabled={isOffline}
-          onPress={() => askQuestion(question)}
-          style={styles.followUp}
-        >
-          <Icon name="corner-down-right" size={16} color="primary" />
-          <Text weight="medium" color="primary" fill>
-            {question}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+    !isOffline && (
+      <View style={styles.followUps}>
+        {questions.map(question => (
+          <Touchable key={question} onPress={() => askQuestion(question)} style={styles.followUp}>
+            <Icon name="corner-down-right" size={16} color="primary" />
+            <Text weight="medium" color="primary" fill>
+              {question}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    )
   );
 };
 

@@ -113,6 +113,7 @@ export const Thread: FC<Props> = ({ exchanges, history }) => {
           onStartReached={paging.loadNextPage}
           onStartReachedThreshold={1}
           onScroll={scroll.handleScroll}
+          onContentSizeChange={scroll.handleContentSizeChange}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<HistoryStatus history={history} />}

@@ -15,6 +15,7 @@ export const useThreadScroll = (items: ThreadItem[], pinnedKey: string | undefin
   const [isAtEnd, setIsAtEnd] = useState(true);
   const lastKey = items.at(-1)?.key;
   const lastIndex = items.length - 1;
+  const metrics = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
   const scrolledKey = useRef(lastKey);
 
   useEffect(() => {
@@ -24,20 +25,47 @@ export const useThreadScroll = (items: ThreadItem[], pinnedKey: string | undefin
     scrolledKey.current = lastKey;
   }, [isAnimated, isAtEnd, lastIndex, lastKey, pinnedKey]);
 
-  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (isAtEnd && layout.height > 0 && layout.height < viewportHeight) {
-      list.current?.scrollToEnd({ animated: false });
-    }
-    // A screen under another one can report 0.
-    setViewportHeight(current => layout.height || current);
+  const updateMetrics = (changes: Partial<typeof metrics.current>) => {
+    const current = Object.assign(metrics.current, changes);
+    setIsAtEnd(current.contentHeight - current.offset - current.viewportHeight < END_THRESHOLD);
   };
 
-  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    setIsAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD);
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A screen under another one can report 0.
+    if (layout.height === 0) {
+      return;
+    }
+    setViewportHeight(layout.height);
+    if (isAtEnd && layout.height < viewportHeight) {
+      metrics.current.viewportHeight = layout.height;
+      list.current?.scrollToEnd({ animated: false });
+    } else {
+      updateMetrics({ viewportHeight: layout.height });
+    }
+  };
+
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+    updateMetrics({
+      offset: nativeEvent.contentOffset.y,
+      contentHeight: nativeEvent.contentSize.height,
+    });
+
+  /** Only a growing reply moves the end; an older page shifts the offset by as much as it adds. */
+  const handleContentSizeChange = (_width: number, contentHeight: number) => {
+    if (pinnedKey !== undefined) {
+      updateMetrics({ contentHeight });
+    }
   };
 
   const scrollToEnd = () => list.current?.scrollToEnd({ animated: isAnimated });
 
-  return { list, viewportHeight, isAtEnd, handleLayout, handleScroll, scrollToEnd };
+  return {
+    list,
+    viewportHeight,
+    isAtEnd,
+    handleLayout,
+    handleScroll,
+    handleContentSizeChange,
+    scrollToEnd,
+  };
 };
