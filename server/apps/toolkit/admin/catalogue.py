@@ -43,16 +43,16 @@ class ArtworkAdmin(BaseAdmin):
 @admin.register(ContentItem)
 class ContentItemAdmin(ArtworkAdmin):
     form = ContentItemForm
-    list_display = ("title", "show_image", "show_state", "locale", "is_model_drafted", "created_at")
+    list_display = ("title", "show_image", "show_state", "locale", "show_author", "created_at")
     list_filter = (("published_at", admin.EmptyFieldListFilter), "is_model_drafted", "locale")
     search_fields = ("title", "caption")
     ordering = ("-created_at",)
     autocomplete_fields = ("original",)
-    readonly_fields = ("is_model_drafted",)
+    readonly_fields = ("show_author",)
     fieldsets = (
         (None, {"fields": ("title", "body", "caption", "image")}),
         ("Who sees it", {"fields": ("locale", "original", "audiences", "target_stage")}),
-        ("Publication", {"fields": ("is_model_drafted", "published_at")}),
+        ("Publication", {"fields": ("show_author", "published_at")}),
     )
     actions = ("publish_selected", "withdraw_selected")
     actions_submit_line = ("publish_item",)  # type: ignore[assignment]
@@ -64,6 +64,10 @@ class ContentItemAdmin(ArtworkAdmin):
         if item.published_at is None:
             return "Draft"
         return "Scheduled" if item.published_at > timezone.now() else "Published"
+
+    @display(description="Drafted by")
+    def show_author(self, item: ContentItem) -> str:
+        return "The model" if item.is_model_drafted else "Staff"
 
     @admin.action(description="Approve and publish selected drafts", permissions=["change"])
     def publish_selected(self, request: HttpRequest, items: QuerySet[ContentItem]) -> None:
