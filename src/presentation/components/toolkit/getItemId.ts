@@ -1,0 +1,1 @@
+export const getItemId = (item: { id: string }): string => item.id;
