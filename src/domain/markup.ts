@@ -8,7 +8,9 @@ const convertFromCents = (cents: number): Money => ({
 });
 
 /** Applies `markupPct`, which has at most two decimal places, to a trade of 100 USD. */
-export const getMarkupExample = (markupPct: string): Record<'trade' | 'markup' | 'total', Money> => {
+export const getMarkupExample = (
+  markupPct: string,
+): Record<'trade' | 'markup' | 'total', Money> => {
   const markupCents = Math.round((EXAMPLE_TRADE_CENTS * Number(markupPct)) / 100);
   return {
     trade: convertFromCents(EXAMPLE_TRADE_CENTS),

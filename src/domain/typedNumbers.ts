@@ -1,7 +1,8 @@
 export type NumberProblem = 'invalid' | 'ambiguous' | 'tooManyDecimals';
 
 /** `value` is a plain decimal string with two decimal places. */
-export type ParsedDecimal = { value: string; problem?: never } | { value?: never; problem: NumberProblem };
+export type ParsedDecimal =
+  { value: string; problem?: never } | { value?: never; problem: NumberProblem };
 
 const COMMA_GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/;
 const POINT_GROUPED = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;

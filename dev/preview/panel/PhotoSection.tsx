@@ -6,7 +6,11 @@ export const PhotoSection: FC = () => (
     <h2>Photos</h2>
     <div className="row">
       <label>
-        <input type="checkbox" defaultChecked={isPhotoAccessDenied()} onChange={({ target }) => setPhotoAccessDenied(target.checked)} />
+        <input
+          type="checkbox"
+          defaultChecked={isPhotoAccessDenied()}
+          onChange={({ target }) => setPhotoAccessDenied(target.checked)}
+        />
         Deny photo access
       </label>
     </div>

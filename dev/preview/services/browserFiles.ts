@@ -7,6 +7,13 @@ const createLocalFile = (bytes: BlobPart, name: string, mimeType: string): Local
   mimeType,
 });
 
+const readAsDataUrl = (blob: Blob): Promise<string> =>
+  new Promise(resolve => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.readAsDataURL(blob);
+  });
+
 export const createDownloadLink = ({ uri, name }: LocalFile): HTMLAnchorElement =>
   Object.assign(document.createElement('a'), { href: uri, download: name, textContent: name });
 
@@ -23,7 +30,8 @@ export const browserFiles: Files = {
     if (response.status !== 200) {
       throw new Error(`Downloading ${url} returned status ${response.status}.`);
     }
-    return createLocalFile(await response.blob(), name, mimeType);
+    // An SVG that is drawn to a canvas can embed only data URLs.
+    return { uri: await readAsDataUrl(await response.blob()), name, mimeType };
   },
   saveImage: async file => {
     deviceEvents.push({ kind: 'saveImage', name: file.name, uri: file.uri });

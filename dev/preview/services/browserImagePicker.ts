@@ -10,11 +10,18 @@ export const setPhotoAccessDenied = (isDenied: boolean): void =>
 
 const chooseFile = (): Promise<PickImageResult> =>
   new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+    });
     input.oncancel = () => resolve({ status: 'cancelled' });
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { status: 'picked', image: { uri: URL.createObjectURL(file), formPart: file } } : { status: 'cancelled' });
+      resolve(
+        file
+          ? { status: 'picked', image: { uri: URL.createObjectURL(file), formPart: file } }
+          : { status: 'cancelled' },
+      );
     };
     input.click();
   });

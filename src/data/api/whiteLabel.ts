@@ -10,7 +10,8 @@ const buildFormData = (fields: Record<string, string>, logo: PickedImage | null)
   const body = new FormData();
   Object.entries(fields).forEach(([name, value]) => body.append(name, value));
   if (logo) {
-    body.append('logo', logo.formPart);
+    // React Native's FormData also takes a file descriptor, which the DOM's types do not allow.
+    body.append('logo', logo.formPart as Blob);
   }
   return body;
 };

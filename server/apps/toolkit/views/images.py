@@ -17,5 +17,4 @@ def serve_image(request: HttpRequest, name: str, extension: str) -> HttpResponse
             content = file.read()
     except FileNotFoundError as error:
         raise Http404 from error
-    headers = {"Access-Control-Allow-Origin": "*"}
-    return HttpResponse(content, content_type=f"image/{extension}", headers=headers)
+    return HttpResponse(content, content_type=f"image/{extension}")

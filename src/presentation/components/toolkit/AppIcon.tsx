@@ -18,12 +18,23 @@ export const AppIcon: FC<Props> = ({ name, logoUri, accentColor, size, isInverte
   const shape = { width: size, height: size, borderRadius: size * 0.26 };
   const white = brandColors.onGradient;
   if (logoUri !== null) {
-    return <Image aria-hidden source={{ uri: logoUri }} resizeMode="contain" style={[shape, { backgroundColor: white }]} />;
+    return (
+      <Image
+        aria-hidden
+        source={{ uri: logoUri }}
+        resizeMode="contain"
+        style={[shape, { backgroundColor: white }]}
+      />
+    );
   }
   const [color, backgroundColor] = isInverted ? [accentColor, white] : [white, accentColor];
   return (
     <View aria-hidden style={[styles.icon, shape, { backgroundColor }]}>
-      <Text weight="extraBold" allowFontScaling={false} style={{ color, fontSize: size * 0.38, lineHeight: size * 0.54 }}>
+      <Text
+        weight="extraBold"
+        allowFontScaling={false}
+        style={{ color, fontSize: size * 0.38, lineHeight: size * 0.54 }}
+      >
         {getInitials(name)}
       </Text>
     </View>

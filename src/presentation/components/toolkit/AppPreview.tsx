@@ -21,11 +21,24 @@ export const AppPreview: FC<Props> = ({ template: { accentColor, layout }, name,
   const { t } = useTranslation();
   const icon = { name, logoUri, accentColor };
   return (
-    <Row accessible role="img" aria-label={t('toolkit.whiteLabel.preview', { name })} style={styles.backdrop}>
+    <Row
+      accessible
+      role="img"
+      aria-label={t('toolkit.whiteLabel.preview', { name })}
+      style={styles.backdrop}
+    >
       <Gradient colors={[darkColors.background, accentColor]} />
       <Column gap={8} align="center" fill>
         <AppIcon {...icon} size={68} isInverted />
-        <Text variant="secondary" weight="semiBold" color="onGradient" align="center" allowFontScaling={false} numberOfLines={2} style={styles.iconLabel}>
+        <Text
+          variant="secondary"
+          weight="semiBold"
+          color="onGradient"
+          align="center"
+          allowFontScaling={false}
+          numberOfLines={2}
+          style={styles.iconLabel}
+        >
           {name}
         </Text>
       </Column>
@@ -33,7 +46,13 @@ export const AppPreview: FC<Props> = ({ template: { accentColor, layout }, name,
         <View style={styles.island} />
         <Row gap={7}>
           <AppIcon {...icon} size={24} />
-          <Text variant="caption" weight="bold" allowFontScaling={false} numberOfLines={1} style={styles.title}>
+          <Text
+            variant="caption"
+            weight="bold"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={styles.title}
+          >
             {name}
           </Text>
         </Row>
@@ -64,6 +83,12 @@ const styles = StyleSheet.create({
     borderColor: darkColors.background,
     backgroundColor: lightColors.surface,
   },
-  island: { alignSelf: 'center', width: 42, height: 10, borderRadius: 5, backgroundColor: darkColors.background },
+  island: {
+    alignSelf: 'center',
+    width: 42,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: darkColors.background,
+  },
   title: { color: lightColors.text },
 });

@@ -51,7 +51,14 @@ const WatchlistSketch: FC<SketchProps> = ({ accentColor }) =>
       <Rect width={SKETCH_WIDTH} height={28} rx={8} fill={PANEL} />
       <Circle cx={15} cy={14} r={7} fill={accentColor} opacity={1 - index * 0.2} />
       <Rect x={28} y={11} width={36 - (index % 2) * 9} height={6} rx={3} fill={INK} />
-      <Path d={path} transform="translate(85 6)" stroke={accentColor} strokeWidth={2} strokeLinecap="round" fill="none" />
+      <Path
+        d={path}
+        transform="translate(85 6)"
+        stroke={accentColor}
+        strokeWidth={2}
+        strokeLinecap="round"
+        fill="none"
+      />
     </G>
   ));
 
@@ -73,7 +80,14 @@ const PortfolioSketch: FC<SketchProps> = ({ accentColor }) =>
         fill="none"
       />
       <Circle cx={5} cy={113 - index * 16} r={5} fill={color} />
-      <Rect x={16} y={110 - index * 16} width={44 + index * 18} height={6} rx={3} fill={PLACEHOLDER} />
+      <Rect
+        x={16}
+        y={110 - index * 16}
+        width={44 + index * 18}
+        height={6}
+        rx={3}
+        fill={PLACEHOLDER}
+      />
       <Rect x={122} y={110 - index * 16} width={22} height={6} rx={3} fill={INK} />
     </G>
   ));
@@ -85,7 +99,10 @@ const SKETCHES: Record<AppLayout, FC<SketchProps>> = {
 };
 
 /** The home screen of a white-label app, which is light in both schemes. */
-export const AppScreenSketch: FC<SketchProps & { layout: AppLayout }> = ({ layout, accentColor }) => {
+export const AppScreenSketch: FC<SketchProps & { layout: AppLayout }> = ({
+  layout,
+  accentColor,
+}) => {
   const Sketch = SKETCHES[layout];
   return (
     <Svg width={SKETCH_WIDTH} height={SKETCH_HEIGHT}>

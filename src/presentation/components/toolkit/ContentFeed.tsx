@@ -26,7 +26,11 @@ export const ContentFeed: FC = () => {
   const shareSheet = useSheet();
   const [sharedItem, setSharedItem] = useState<ContentItem>();
   const [showsSaved, setShowsSaved] = useState(false);
-  const feed = usePagedQuery('listContent', showsSaved ? { saved: true } : getFeedArgs(), getItemId);
+  const feed = usePagedQuery(
+    'listContent',
+    showsSaved ? { saved: true } : getFeedArgs(),
+    getItemId,
+  );
   const { link } = linkChoice;
 
   const sharing = link && {
@@ -44,8 +48,17 @@ export const ContentFeed: FC = () => {
   const filters = (
     <Row gap={8} justify="space-between" style={styles.filters}>
       <Row role="radiogroup" aria-label={t('toolkit.content.filterLabel')} gap={8}>
-        <Chip label={t('toolkit.content.forYou')} isSelected={!showsSaved} onPress={() => setShowsSaved(false)} />
-        <Chip icon="bookmark" label={t('toolkit.content.saved')} isSelected={showsSaved} onPress={() => setShowsSaved(true)} />
+        <Chip
+          label={t('toolkit.content.forYou')}
+          isSelected={!showsSaved}
+          onPress={() => setShowsSaved(false)}
+        />
+        <Chip
+          icon="bookmark"
+          label={t('toolkit.content.saved')}
+          isSelected={showsSaved}
+          onPress={() => setShowsSaved(true)}
+        />
       </Row>
       <LinkChoiceChip {...linkChoice} />
     </Row>
@@ -56,14 +69,24 @@ export const ContentFeed: FC = () => {
       icon="bookmark"
       title={t('toolkit.content.emptySavedTitle')}
       message={t('toolkit.content.emptySavedMessage')}
-      action={{ label: t('toolkit.content.browse'), variant: 'tinted', onPress: () => setShowsSaved(false) }}
+      action={{
+        label: t('toolkit.content.browse'),
+        variant: 'tinted',
+        onPress: () => setShowsSaved(false),
+      }}
     />
   ) : (
     <EmptyState
       icon="images"
       title={t('toolkit.content.emptyTitle')}
       message={t('toolkit.content.emptyMessage')}
-      action={{ label: t('common.retry'), variant: 'tinted', icon: 'refresh-cw', isLoading: feed.isFetching, onPress: feed.refetch }}
+      action={{
+        label: t('common.retry'),
+        variant: 'tinted',
+        icon: 'refresh-cw',
+        isLoading: feed.isFetching,
+        onPress: feed.refetch,
+      }}
     />
   );
 

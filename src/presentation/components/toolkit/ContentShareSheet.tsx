@@ -1,10 +1,10 @@
-import { useRef, type FC, type PropsWithChildren } from 'react';
+import { type FC, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import type Svg from 'react-native-svg';
 import type { ContentItem, LinkSummary } from '../../../data/api';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSharing } from '../../hooks/useSharing';
+import { useSvgExport } from '../../hooks/useSvgExport';
 import { createStyleHook, GAP, radius } from '../../theme';
 import { Button, Notice, Row, Text } from '../common';
 import { Sheet, type SheetProps } from '../sheets';
@@ -24,15 +24,19 @@ interface ImagePostProps {
 }
 
 /** `children` appear between the image and its button. */
-const ImagePost: FC<PropsWithChildren<ImagePostProps>> = ({ imageUrl, message, children, ...printedText }) => {
+const ImagePost: FC<PropsWithChildren<ImagePostProps>> = ({
+  imageUrl,
+  message,
+  children,
+  ...printedText
+}) => {
   const { t } = useTranslation();
-  const { clipboard, files, share } = useServices();
+  const { clipboard, share } = useServices();
   const download = useDownloadedImage(imageUrl);
-  const svg = useRef<Svg>(null);
+  const [svg, exportImage] = useSvgExport('post.png');
 
   const shareImage = useAction(async () => {
-    const content = await new Promise<string>(resolve => svg.current?.toDataURL(resolve));
-    const file = await files.writeCacheFile({ name: 'post.png', mimeType: 'image/png', encoding: 'base64', content });
+    const file = await exportImage();
     await clipboard.setText(message);
     await share.shareFile(file);
   });
@@ -47,7 +51,11 @@ const ImagePost: FC<PropsWithChildren<ImagePostProps>> = ({ imageUrl, message, c
   }
   return (
     <>
-      <ShareImage ref={svg} artworkUri={download.status === 'ready' ? download.uri : null} {...printedText} />
+      <ShareImage
+        ref={svg}
+        artworkUri={download.status === 'ready' ? download.uri : null}
+        {...printedText}
+      />
       {children}
       <Notice icon="clipboard-paste" message={t('toolkit.content.shareImageHint')} />
       <Button
@@ -61,7 +69,12 @@ const ImagePost: FC<PropsWithChildren<ImagePostProps>> = ({ imageUrl, message, c
 };
 
 /** Shows exactly what will be sent. `children` choose the link. */
-export const ContentShareSheet: FC<PropsWithChildren<Props>> = ({ item, link, children, ...sheet }) => {
+export const ContentShareSheet: FC<PropsWithChildren<Props>> = ({
+  item,
+  link,
+  children,
+  ...sheet
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { buildMessage, shareMessage, warning } = useSharing();
@@ -85,7 +98,13 @@ export const ContentShareSheet: FC<PropsWithChildren<Props>> = ({ item, link, ch
       {item.imageUrl === null ? (
         caption
       ) : (
-        <ImagePost key={item.imageUrl} imageUrl={item.imageUrl} url={link.url} message={message} warning={warning.standard}>
+        <ImagePost
+          key={item.imageUrl}
+          imageUrl={item.imageUrl}
+          url={link.url}
+          message={message}
+          warning={warning.standard}
+        >
           {caption}
         </ImagePost>
       )}

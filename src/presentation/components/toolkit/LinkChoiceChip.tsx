@@ -16,7 +16,11 @@ export const LinkChoiceChip: FC<LinkChoice> = ({ link, activeLinks, chooseLink }
   const sheetProps = {
     ...sheet.props,
     title: t('toolkit.content.chooseLink'),
-    options: activeLinks.map(({ id, label, campaign }) => ({ value: id, label, description: campaign })),
+    options: activeLinks.map(({ id, label, campaign }) => ({
+      value: id,
+      label,
+      description: campaign,
+    })),
     value: link.id,
     onChange: chooseLink,
   };

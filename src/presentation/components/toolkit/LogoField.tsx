@@ -26,7 +26,11 @@ export const LogoField: FC<Props> = ({ value, onChange, error }) => {
   });
 
   return (
-    <FieldFrame label={t('toolkit.whiteLabel.logo')} hint={problem ? undefined : t('toolkit.whiteLabel.logoHint')} error={error}>
+    <FieldFrame
+      label={t('toolkit.whiteLabel.logo')}
+      hint={problem ? undefined : t('toolkit.whiteLabel.logoHint')}
+      error={error}
+    >
       <Row gap={8}>
         <Button
           fill
@@ -36,9 +40,21 @@ export const LogoField: FC<Props> = ({ value, onChange, error }) => {
           label={t(value ? 'toolkit.whiteLabel.changeLogo' : 'toolkit.whiteLabel.chooseLogo')}
           onPress={pickLogo.run}
         />
-        {value && <IconButton icon="trash-2" label={t('toolkit.whiteLabel.removeLogo')} onPress={() => onChange(null)} />}
+        {value && (
+          <IconButton
+            icon="trash-2"
+            label={t('toolkit.whiteLabel.removeLogo')}
+            onPress={() => onChange(null)}
+          />
+        )}
       </Row>
-      {problem && <Notice tone="warning" icon="image-off" message={t(`toolkit.whiteLabel.pickerProblems.${problem}`)} />}
+      {problem && (
+        <Notice
+          tone="warning"
+          icon="image-off"
+          message={t(`toolkit.whiteLabel.pickerProblems.${problem}`)}
+        />
+      )}
     </FieldFrame>
   );
 };

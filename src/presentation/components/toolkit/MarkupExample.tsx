@@ -29,5 +29,10 @@ export const MarkupExample: FC<{ markupPct: string | null }> = ({ markupPct }) =
 };
 
 const useStyles = createStyleHook(colors => ({
-  example: { paddingHorizontal: 14, paddingVertical: GAP, borderRadius: radius.input, backgroundColor: colors.muted },
+  example: {
+    paddingHorizontal: 14,
+    paddingVertical: GAP,
+    borderRadius: radius.input,
+    backgroundColor: colors.muted,
+  },
 }));

@@ -1,10 +1,17 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../../domain/dates';
-import { listRequestSteps, type RequestStatus, type StatusChange } from '../../../domain/requestTimeline';
+import {
+  listRequestSteps,
+  type RequestStatus,
+  type StatusChange,
+} from '../../../domain/requestTimeline';
 import { radius, type Tone } from '../../theme';
 import { Badge, Card, Column, IconTile, Row, SectionHeader, Text, Timeline } from '../common';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { RowsSkeleton, SkeletonBlock } from '../skeletons';
+
+const OPEN_STATUSES: RequestStatus[] = ['submitted', 'in_review'];
 
 export const STATUS_TONES: Record<RequestStatus, Tone> = {
   submitted: 'primary',
@@ -28,14 +35,16 @@ export const RequestBadge: FC<{ status: RequestStatus }> = ({ status }) => {
 /** The request's status, the operator's note and the timeline. */
 export const RequestProgress: FC<Props> = ({ request, finalStatus }) => {
   const { t } = useTranslation();
-  const steps = listRequestSteps(request.statusHistory, finalStatus).map(({ status, state, at }) => ({
-    state,
-    title:
-      status === 'approved' && state === 'upcoming'
-        ? t('toolkit.requests.decision')
-        : t(`toolkit.requests.statuses.${status}`),
-    detail: at && formatDateTime(at),
-  }));
+  const steps = listRequestSteps(request.statusHistory, finalStatus).map(
+    ({ status, state, at }) => ({
+      state,
+      title:
+        status === 'approved' && state === 'upcoming'
+          ? t('toolkit.requests.decision')
+          : t(`toolkit.requests.statuses.${status}`),
+      detail: at && formatDateTime(at),
+    }),
+  );
   return (
     <>
       {request.note ? (
@@ -58,6 +67,7 @@ export const RequestProgress: FC<Props> = ({ request, finalStatus }) => {
         <RequestBadge status={request.status} />
       </Row>
       <Timeline steps={steps} />
+      {OPEN_STATUSES.includes(request.status) && <NotificationPrompt topic="requests" />}
     </>
   );
 };

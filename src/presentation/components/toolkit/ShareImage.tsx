@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Image, Rect, Text } from 'react-native-svg';
 import { wrapText } from '../../../domain/wrapText';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
-import { brandColors, createStyleHook, radius } from '../../theme';
+import { brandColors, createStyleHook, fonts, radius } from '../../theme';
 import { ARTWORK_ASPECT_RATIO } from './ArtworkCard';
 
 interface Props {
@@ -33,17 +33,27 @@ export const ShareImage: FC<Props> = ({ ref, artworkUri, url, warning }) => {
   return (
     <View accessible role="img" aria-label={t('toolkit.content.imagePreview')} style={styles.frame}>
       <View onLayout={handleLayout} style={{ aspectRatio: WIDTH / height }}>
-        <Svg ref={ref} width={width} height={(width * height) / WIDTH} viewBox={`0 0 ${WIDTH} ${height}`}>
+        <Svg
+          ref={ref}
+          width={width}
+          height={(width * height) / WIDTH}
+          viewBox={`0 0 ${WIDTH} ${height}`}
+        >
           <Rect width={WIDTH} height={height} fill={brandColors.qrBackground} />
           {artworkUri !== null && (
-            <Image href={artworkUri} width={WIDTH} height={ARTWORK_HEIGHT} preserveAspectRatio="xMidYMid slice" />
+            <Image
+              href={artworkUri}
+              width={WIDTH}
+              height={ARTWORK_HEIGHT}
+              preserveAspectRatio="xMidYMid slice"
+            />
           )}
           {lines.map((line, index) => (
             <Text
               key={index}
               x={MARGIN}
               y={ARTWORK_HEIGHT + MARGIN / 2 + (index + 1) * LINE_HEIGHT}
-              fontFamily="sans-serif"
+              fontFamily={`${index < linkLines.length ? fonts.semiBold : fonts.regular}, sans-serif`}
               fontSize={FONT_SIZE}
               fill={index < linkLines.length ? brandColors.gradient[1] : brandColors.qrForeground}
             >
@@ -57,5 +67,10 @@ export const ShareImage: FC<Props> = ({ ref, artworkUri, url, warning }) => {
 };
 
 const useStyles = createStyleHook(colors => ({
-  frame: { borderRadius: radius.input, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
+  frame: {
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
 }));

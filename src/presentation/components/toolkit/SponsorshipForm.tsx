@@ -17,20 +17,34 @@ export const SponsorshipForm: FC<{ limits: SponsorshipLimits }> = ({ limits }) =
   const { currency, earliestEventDate, minNoticeDays, openCount, maxOpenCount } = limits;
 
   const getFieldProps = (name: FieldName, nextName: FieldName) =>
-    ({ control, name, rules: rules[name], returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }) as const;
+    ({
+      control,
+      name,
+      rules: rules[name],
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(nextName),
+    }) as const;
 
   return (
     <Screen
       header={<StackHeader title={t('toolkit.sponsorship.request')} />}
-      footer={<SubmitButton control={control} label={t('toolkit.requests.send')} onPress={submit} />}
+      footer={
+        <SubmitButton control={control} label={t('toolkit.requests.send')} onPress={submit} />
+      }
     >
       <FormScrollView>
         <Notice
           icon="medal"
-          title={t('toolkit.sponsorship.formCap', { cap: formatShortMoney({ currency, amount: limits.cap }) })}
+          title={t('toolkit.sponsorship.formCap', {
+            cap: formatShortMoney({ currency, amount: limits.cap }),
+          })}
           message={`· ${t('toolkit.sponsorship.openCount', { openCount, maxOpenCount })}`}
         />
-        <TextField {...getFieldProps('eventName', 'city')} label={t('toolkit.sponsorship.eventName')} />
+        <TextField
+          {...getFieldProps('eventName', 'city')}
+          label={t('toolkit.sponsorship.eventName')}
+        />
         <Controller
           control={control}
           name="eventDate"
@@ -49,13 +63,26 @@ export const SponsorshipForm: FC<{ limits: SponsorshipLimits }> = ({ limits }) =
         />
         <Row align="flex-start">
           <Column fill>
-            <TextField {...getFieldProps('city', 'attendees')} label={t('toolkit.sponsorship.city')} autoCapitalize="words" textContentType="addressCity" />
+            <TextField
+              {...getFieldProps('city', 'attendees')}
+              label={t('toolkit.sponsorship.city')}
+              autoCapitalize="words"
+              textContentType="addressCity"
+            />
           </Column>
           <Column fill>
-            <TextField {...getFieldProps('attendees', 'amount')} label={t('toolkit.sponsorship.attendees')} inputMode="numeric" />
+            <TextField
+              {...getFieldProps('attendees', 'amount')}
+              label={t('toolkit.sponsorship.attendees')}
+              inputMode="numeric"
+            />
           </Column>
         </Row>
-        <TextField {...getFieldProps('amount', 'description')} label={t('toolkit.sponsorship.amount', { currency })} inputMode="decimal" />
+        <TextField
+          {...getFieldProps('amount', 'description')}
+          label={t('toolkit.sponsorship.amount', { currency })}
+          inputMode="decimal"
+        />
         <TextField
           control={control}
           name="description"

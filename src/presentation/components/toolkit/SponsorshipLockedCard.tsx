@@ -16,7 +16,13 @@ export const SponsorshipLockedCard: FC<{ limits: SponsorshipLimits }> = ({ limit
   const { tierPoints } = usePartner();
   const { upgrade, currency } = limits;
   if (!upgrade) {
-    return <EmptyState icon="lock" title={t('toolkit.sponsorship.unavailableTitle')} message={t('toolkit.sponsorship.unavailableMessage')} />;
+    return (
+      <EmptyState
+        icon="lock"
+        title={t('toolkit.sponsorship.unavailableTitle')}
+        message={t('toolkit.sponsorship.unavailableMessage')}
+      />
+    );
   }
   const tier = t(`common.tierNames.${upgrade.tier}`);
   const cap = formatShortMoney({ currency, amount: upgrade.sponsorshipCap });
@@ -36,17 +42,28 @@ export const SponsorshipLockedCard: FC<{ limits: SponsorshipLimits }> = ({ limit
         </Text>
       </Column>
       <Column gap={8}>
-        <ProgressBar fraction={tierPoints / upgrade.minPoints} label={t('toolkit.sponsorship.lockedProgress', { tier })} />
+        <ProgressBar
+          fraction={tierPoints / upgrade.minPoints}
+          label={t('toolkit.sponsorship.lockedProgress', { tier })}
+        />
         <Row justify="space-between" wrap>
           <Text variant="secondary" color="textSecondary">
-            {t('toolkit.sponsorship.points', { points: formatCount(tierPoints), minPoints: formatCount(upgrade.minPoints) })}
+            {t('toolkit.sponsorship.points', {
+              points: formatCount(tierPoints),
+              minPoints: formatCount(upgrade.minPoints),
+            })}
           </Text>
           <Text variant="secondary" weight="semiBold">
-            {t('toolkit.sponsorship.pointsToGo', { points: formatCount(Math.max(upgrade.minPoints - tierPoints, 0)) })}
+            {t('toolkit.sponsorship.pointsToGo', {
+              points: formatCount(Math.max(upgrade.minPoints - tierPoints, 0)),
+            })}
           </Text>
         </Row>
       </Column>
-      <Button label={t('toolkit.sponsorship.seeTiers')} onPress={() => navigation.navigate('Tiers')} />
+      <Button
+        label={t('toolkit.sponsorship.seeTiers')}
+        onPress={() => navigation.navigate('Tiers')}
+      />
     </Card>
   );
 };

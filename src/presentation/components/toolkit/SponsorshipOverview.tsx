@@ -24,7 +24,10 @@ const SponsorshipRow: FC<{ request: Sponsorship }> = ({ request }) => {
     <ListRow
       leading={<IconTile icon="calendar-days" tone={STATUS_TONES[request.status]} />}
       title={request.eventName}
-      subtitle={t('toolkit.sponsorship.rowSubtitle', { amount: formatShortMoney(request), date: formatShortDate(request.eventDate, currentDate) })}
+      subtitle={t('toolkit.sponsorship.rowSubtitle', {
+        amount: formatShortMoney(request),
+        date: formatShortDate(request.eventDate, currentDate),
+      })}
       trailing={<RequestBadge status={request.status} />}
       onPress={() => navigation.navigate('SponsorshipRequest', { requestId: request.id })}
     />
@@ -38,7 +41,11 @@ export const SponsorshipOverview: FC = () => {
 
   const header = (
     <>
-      <QueryView query={limits} skeleton={<SkeletonBlock height={144} borderRadius={radius.gradientCard} />} hidesError={!requests.data}>
+      <QueryView
+        query={limits}
+        skeleton={<SkeletonBlock height={144} borderRadius={radius.gradientCard} />}
+        hidesError={!requests.data}
+      >
         {data => <SponsorshipAllowance limits={data} />}
       </QueryView>
       {requests.items.length > 0 && <SectionHeader title={t('toolkit.requests.yours')} />}

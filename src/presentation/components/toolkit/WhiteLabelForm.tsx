@@ -44,7 +44,9 @@ export const WhiteLabelForm: FC<Props> = ({ template, maxMarkupPct }) => {
     if (parseTypedPercent(text).problem === 'tooManyDecimals') {
       return t('toolkit.requests.tooManyDecimals');
     }
-    return parseMarkup(text) !== null || t('toolkit.whiteLabel.markupInvalid', { max: maxMarkupPct });
+    return (
+      parseMarkup(text) !== null || t('toolkit.whiteLabel.markupInvalid', { max: maxMarkupPct })
+    );
   };
 
   const submit = useSubmit(form, async (values, idempotencyKey) => {
@@ -56,14 +58,23 @@ export const WhiteLabelForm: FC<Props> = ({ template, maxMarkupPct }) => {
   return (
     <Screen
       header={<StackHeader title={t('toolkit.whiteLabel.formTitle')} />}
-      footer={<SubmitButton control={control} label={t('toolkit.requests.send')} onPress={submit} />}
+      footer={
+        <SubmitButton control={control} label={t('toolkit.requests.send')} onPress={submit} />
+      }
     >
       <FormScrollView>
-        <AppPreview template={template} name={appName.trim() || t('toolkit.whiteLabel.namePlaceholder')} logoUri={logo?.uri ?? null} />
+        <AppPreview
+          template={template}
+          name={appName.trim() || t('toolkit.whiteLabel.namePlaceholder')}
+          logoUri={logo?.uri ?? null}
+        />
         <TextField
           control={control}
           name="appName"
-          rules={getTextRules(requestLimits.NewWhiteLabelRequest.appName, t('toolkit.whiteLabel.nameRequired'))}
+          rules={getTextRules(
+            requestLimits.NewWhiteLabelRequest.appName,
+            t('toolkit.whiteLabel.nameRequired'),
+          )}
           label={t('toolkit.whiteLabel.name')}
           placeholder={t('toolkit.whiteLabel.namePlaceholder')}
           autoCapitalize="words"
@@ -87,7 +98,13 @@ export const WhiteLabelForm: FC<Props> = ({ template, maxMarkupPct }) => {
         <Controller
           control={control}
           name="logo"
-          render={({ field, fieldState }) => <LogoField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />}
+          render={({ field, fieldState }) => (
+            <LogoField
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
         />
       </FormScrollView>
       <DiscardGuard control={control} />

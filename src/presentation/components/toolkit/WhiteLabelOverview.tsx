@@ -51,14 +51,28 @@ export const WhiteLabelOverview: FC = () => {
   const navigation = useNavigation();
   const catalogue = useCachedQuery('getAppCatalogue', undefined);
   const requests = useCachedQuery('listWhiteLabelRequests', {});
-  const seeAll = { label: t('common.seeAll'), onPress: () => navigation.navigate('WhiteLabelRequests') };
+  const seeAll = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('WhiteLabelRequests'),
+  };
 
   return (
-    <ScreenScrollView queries={[catalogue, requests]} offlineHint={t('toolkit.requests.offlineHint')}>
-      <QueryView query={requests} skeleton={null} hidesError={!catalogue.data} isEmpty={({ results }) => results.length === 0}>
+    <ScreenScrollView
+      queries={[catalogue, requests]}
+      offlineHint={t('toolkit.requests.offlineHint')}
+    >
+      <QueryView
+        query={requests}
+        skeleton={null}
+        hidesError={!catalogue.data}
+        isEmpty={({ results }) => results.length === 0}
+      >
         {({ results }) => (
           <>
-            <SectionHeader title={t('toolkit.requests.yours')} action={results.length > RECENT_REQUEST_COUNT ? seeAll : undefined} />
+            <SectionHeader
+              title={t('toolkit.requests.yours')}
+              action={results.length > RECENT_REQUEST_COUNT ? seeAll : undefined}
+            />
             <RowGroup>
               {results.slice(0, RECENT_REQUEST_COUNT).map(request => (
                 <WhiteLabelRow key={request.id} request={request} />

@@ -12,9 +12,14 @@ export const WhiteLabelRow: FC<{ request: WhiteLabel }> = ({ request }) => {
   const { appName, appTemplate, logoUrl, markupPct } = request;
   return (
     <ListRow
-      leading={<AppIcon name={appName} logoUri={logoUrl} accentColor={appTemplate.accentColor} size={40} />}
+      leading={
+        <AppIcon name={appName} logoUri={logoUrl} accentColor={appTemplate.accentColor} size={40} />
+      }
       title={appName}
-      subtitle={t('toolkit.whiteLabel.rowSubtitle', { template: appTemplate.name, markup: Number(markupPct) })}
+      subtitle={t('toolkit.whiteLabel.rowSubtitle', {
+        template: appTemplate.name,
+        markup: Number(markupPct),
+      })}
       trailing={<RequestBadge status={request.status} />}
       onPress={() => navigation.navigate('WhiteLabelRequest', { requestId: request.id })}
     />

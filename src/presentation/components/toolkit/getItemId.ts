@@ -1,1 +1,1 @@
-export const getItemId = (item: { id: string }): string => item.id;
+export const getItemId = <Item extends { id: string }>(item: Item): string => item.id;

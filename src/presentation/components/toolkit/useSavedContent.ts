@@ -1,5 +1,9 @@
 import { useRef, useState } from 'react';
-import { useSaveContentMutation, useUnsaveContentMutation, type ContentItem } from '../../../data/api';
+import {
+  useSaveContentMutation,
+  useUnsaveContentMutation,
+  type ContentItem,
+} from '../../../data/api';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { showToast } from '../common';
 

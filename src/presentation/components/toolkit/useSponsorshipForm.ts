@@ -1,6 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestLimits, useCreateSponsorshipRequestMutation, type NewSponsorshipRequest } from '../../../data/api';
+import {
+  requestLimits,
+  useCreateSponsorshipRequestMutation,
+  type NewSponsorshipRequest,
+} from '../../../data/api';
 import { formatCount } from '../../../domain/numbers';
 import { parseTypedAmount, parseTypedCount } from '../../../domain/typedNumbers';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -10,7 +14,14 @@ import { useOpenSentRequest } from './useOpenSentRequest';
 type Values = Record<keyof NewSponsorshipRequest, string>;
 
 const LIMITS = requestLimits.NewSponsorshipRequest;
-const EMPTY_VALUES: Values = { eventName: '', eventDate: '', attendees: '', city: '', amount: '', description: '' };
+const EMPTY_VALUES: Values = {
+  eventName: '',
+  eventDate: '',
+  attendees: '',
+  city: '',
+  amount: '',
+  description: '',
+};
 const AMOUNT_MESSAGES = {
   invalid: 'toolkit.sponsorship.amountInvalid',
   ambiguous: 'toolkit.sponsorship.amountAmbiguous',

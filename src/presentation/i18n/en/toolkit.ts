@@ -91,7 +91,8 @@ export const toolkit = {
     changeLogo: 'Change logo',
     removeLogo: 'Remove logo',
     pickerProblems: {
-      denied: 'Photo access is off. You can send the request without a logo, or allow access in Settings.',
+      denied:
+        'Photo access is off. You can send the request without a logo, or allow access in Settings.',
       failed: 'That photo couldn’t be opened. Choose another, or send the request without a logo.',
     },
     preview: 'Preview of {{name}}',

@@ -1,6 +1,10 @@
 import { SponsorshipFormScreen } from '../../screens/toolkit/SponsorshipFormScreen';
 import { SponsorshipRequestScreen } from '../../screens/toolkit/SponsorshipRequestScreen';
-import { TOOLKIT_PARTS, ToolkitScreen, type ToolkitPart } from '../../screens/toolkit/ToolkitScreen';
+import {
+  TOOLKIT_PARTS,
+  ToolkitScreen,
+  type ToolkitPart,
+} from '../../screens/toolkit/ToolkitScreen';
 import { WhiteLabelFormScreen } from '../../screens/toolkit/WhiteLabelFormScreen';
 import { WhiteLabelRequestScreen } from '../../screens/toolkit/WhiteLabelRequestScreen';
 import { WhiteLabelRequestsScreen } from '../../screens/toolkit/WhiteLabelRequestsScreen';

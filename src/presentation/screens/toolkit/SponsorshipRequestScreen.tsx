@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { formatCount } from '../../../domain/numbers';
-import { Card, DetailRow, Figure, GradientCard, RowGroup, SectionHeader, Text } from '../../components/common';
+import {
+  Card,
+  DetailRow,
+  Figure,
+  GradientCard,
+  RowGroup,
+  SectionHeader,
+  Text,
+} from '../../components/common';
 import { Screen, ScreenScrollView, StackHeader } from '../../components/layout';
 import { QueryView } from '../../components/query';
 import { RequestProgress, RequestSkeleton } from '../../components/toolkit/RequestProgress';

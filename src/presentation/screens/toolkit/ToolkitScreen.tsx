@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { ContentFeed } from '../../components/toolkit/ContentFeed';
 import { SponsorshipOverview } from '../../components/toolkit/SponsorshipOverview';
 import { WhiteLabelOverview } from '../../components/toolkit/WhiteLabelOverview';
 import { useAccount } from '../../hooks/useAccount';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRouteParams } from '../../navigation/types';
 import { GUTTER } from '../../theme';
 
@@ -16,7 +16,7 @@ export type ToolkitPart = (typeof TOOLKIT_PARTS)[number];
 
 export const ToolkitScreen: FC = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { enabledFeatures } = useAccount();
   const requestedPart = useRouteParams<'Toolkit'>()?.part;
   const parts = TOOLKIT_PARTS.filter(part => enabledFeatures.includes(part));
@@ -30,7 +30,7 @@ export const ToolkitScreen: FC = () => {
             label={t('toolkit.partsLabel')}
             options={parts.map(part => ({ value: part, label: t(`toolkit.parts.${part}`) }))}
             value={selectedPart}
-            onChange={part => navigation.navigate('Tabs', { screen: 'Toolkit', params: { part } })}
+            onChange={part => openTab('Toolkit', { part })}
           />
         </View>
       )}

@@ -17,7 +17,9 @@ export const WhiteLabelFormScreen: FC = () => {
   const template = catalogue.data?.results.find(({ id }) => id === templateId);
 
   if (catalogue.data && template) {
-    return <WhiteLabelForm template={template} maxMarkupPct={Number(catalogue.data.maxMarkupPct)} />;
+    return (
+      <WhiteLabelForm template={template} maxMarkupPct={Number(catalogue.data.maxMarkupPct)} />
+    );
   }
   return (
     <Screen header={<StackHeader title={t('toolkit.whiteLabel.formTitle')} />}>
@@ -28,7 +30,10 @@ export const WhiteLabelFormScreen: FC = () => {
               icon="smartphone"
               title={t('toolkit.whiteLabel.withdrawnTitle')}
               message={t('toolkit.whiteLabel.withdrawnMessage')}
-              action={{ label: t('toolkit.whiteLabel.backToCatalogue'), onPress: navigation.goBack }}
+              action={{
+                label: t('toolkit.whiteLabel.backToCatalogue'),
+                onPress: navigation.goBack,
+              }}
             />
           )}
         </QueryView>
