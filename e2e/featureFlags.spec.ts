@@ -10,7 +10,12 @@ const disableFeatures = (country: string, features: string[]) => `
 
 const expectTabs = (app: AppDriver, names: string[]) =>
   expect
-    .poll(() => app.getByRole('tablist', 'Main sections').getByRole('tab').evaluateAll(tabs => tabs.map(tab => tab.ariaLabel)))
+    .poll(() =>
+      app
+        .getByRole('tablist', 'Main sections')
+        .getByRole('tab')
+        .evaluateAll(tabs => tabs.map(tab => tab.ariaLabel)),
+    )
     .toEqual(names);
 
 test('a restricted partner has no way to share a link', async ({ app }) => {
@@ -32,7 +37,9 @@ test('without the assistant no header has its button', async ({ app }) => {
   await expect(app.getButton('Open the assistant')).toBeHidden();
 });
 
-test('a suspended partner sees the banner with the support contact, and no link', async ({ app }) => {
+test('a suspended partner sees the banner with the support contact, and no link', async ({
+  app,
+}) => {
   await app.signInAs('suspended');
 
   await expect(app.getText('Your account is suspended')).toBeVisible();

@@ -11,7 +11,10 @@ const replaceCachedResponse = (page: Page, url: string, transform: 'truncate' | 
     ([suffix, mode]) => {
       const key = Object.keys(localStorage).find(item => item.endsWith(suffix!))!;
       const text = localStorage.getItem(key)!;
-      localStorage.setItem(key, mode === 'truncate' ? text.slice(0, 40) : JSON.stringify({ ...JSON.parse(text), data: {} }));
+      localStorage.setItem(
+        key,
+        mode === 'truncate' ? text.slice(0, 40) : JSON.stringify({ ...JSON.parse(text), data: {} }),
+      );
     },
     [url, transform],
   );

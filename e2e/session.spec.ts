@@ -16,7 +16,9 @@ test('a lost refresh response signs nobody out', async ({ app, page }) => {
   await app.getText('$199.75').waitFor();
   await app.injectFault({ kind: 'lose_response', path: '/auth/refresh', remainingCount: 1 });
   await app.injectFault({ kind: '401', path: '/me', remainingCount: 2 });
-  const secondRefresh = page.waitForResponse(response => response.url().endsWith('/auth/refresh') && response.ok());
+  const secondRefresh = page.waitForResponse(
+    response => response.url().endsWith('/auth/refresh') && response.ok(),
+  );
 
   await app.returnToForeground();
   await secondRefresh;
@@ -33,7 +35,10 @@ test('a revoked session returns to Welcome and says so', async ({ app }) => {
   await expect(app.getText('Your session has ended. Sign in again.')).toBeVisible();
 });
 
-test('signing out removes the tokens and cached responses from the phone', async ({ app, page }) => {
+test('signing out removes the tokens and cached responses from the phone', async ({
+  app,
+  page,
+}) => {
   await app.signInAs('acceptance');
   await app.getText('$199.75').waitFor();
 
@@ -43,7 +48,10 @@ test('signing out removes the tokens and cached responses from the phone', async
   expect(keys.filter(key => /^(response|keychain):/.test(key))).toEqual([]);
 });
 
-test('a sign-out made offline revokes the session once the phone is back online', async ({ app, page }) => {
+test('a sign-out made offline revokes the session once the phone is back online', async ({
+  app,
+  page,
+}) => {
   const { partnerId } = await app.signInAs('new');
   await app.setOffline(true);
   await page.evaluate(() => window.preview.signOut());

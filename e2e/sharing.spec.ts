@@ -8,9 +8,11 @@ const COUNTRY_WARNING = '71% of retail accounts lose money with this broker.';
 const GENERAL_WARNING = 'Trading carries a high risk of losing money';
 const BLACK_BORDER = 100;
 
-const moveToCountry = (country: string) => `UPDATE partner SET country = '${country}' WHERE id = :'partnerId'`;
+const moveToCountry = (country: string) =>
+  `UPDATE partner SET country = '${country}' WHERE id = :'partnerId'`;
 
-const readLinkUrl = async (app: AppDriver) => `https://${await app.getByTestId('link-address').innerText()}`;
+const readLinkUrl = async (app: AppDriver) =>
+  `https://${await app.getByTestId('link-address').innerText()}`;
 
 const readSharedImage = async (app: AppDriver): Promise<PNG> => {
   await app.tap('Share QR');
@@ -19,7 +21,10 @@ const readSharedImage = async (app: AppDriver): Promise<PNG> => {
 
 const decodeQr = ({ data, width, height }: PNG) => jsQR(new Uint8ClampedArray(data), width, height);
 
-test('check 2: Copy puts the link URL on the clipboard and a toast confirms', async ({ app, page }) => {
+test('check 2: Copy puts the link URL on the clipboard and a toast confirms', async ({
+  app,
+  page,
+}) => {
   await app.signInAs('new');
 
   await app.tap('Copy');
@@ -28,7 +33,9 @@ test('check 2: Copy puts the link URL on the clipboard and a toast confirms', as
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(await readLinkUrl(app));
 });
 
-test('check 3: the QR image decodes to the link URL and Share opens the system sheet', async ({ app }) => {
+test('check 3: the QR image decodes to the link URL and Share opens the system sheet', async ({
+  app,
+}) => {
   await app.signInAs('new');
   await app.tap('QR');
   const url = await readLinkUrl(app);
@@ -51,7 +58,10 @@ test.describe('on the link screen', () => {
   test('the exported QR image decodes when placed on black', async ({ app }) => {
     const url = await readLinkUrl(app);
     const image = await readSharedImage(app);
-    const canvas = new PNG({ width: image.width + 2 * BLACK_BORDER, height: image.height + 2 * BLACK_BORDER });
+    const canvas = new PNG({
+      width: image.width + 2 * BLACK_BORDER,
+      height: image.height + 2 * BLACK_BORDER,
+    });
 
     PNG.bitblt(image, canvas, 0, 0, image.width, image.height, BLACK_BORDER, BLACK_BORDER);
 
@@ -63,14 +73,18 @@ test.describe('on the link screen', () => {
 
     const { location, version } = decodeQr(image)!;
     const moduleSize = (location.topRightCorner.x - location.topLeftCorner.x) / (17 + 4 * version);
-    expect(Math.min(location.topLeftCorner.x, location.topLeftCorner.y)).toBeGreaterThanOrEqual(4 * moduleSize);
+    expect(Math.min(location.topLeftCorner.x, location.topLeftCorner.y)).toBeGreaterThanOrEqual(
+      4 * moduleSize,
+    );
     expect(image.data.every((value, index) => index % 4 !== 3 || value === 255)).toBe(true);
   });
 
   test('the QR image prints the ad label, the link and the warning', async ({ app, page }) => {
     const url = await readLinkUrl(app);
 
-    const printedText = (await page.getByTestId('qr-export').locator('text').allTextContents()).join(' ');
+    const printedText = (
+      await page.getByTestId('qr-export').locator('text').allTextContents()
+    ).join(' ');
 
     expect(printedText).toContain(`Ad (affiliate link): ${url}`);
     expect(printedText).toContain(COUNTRY_WARNING);
@@ -101,7 +115,9 @@ test.describe('on the link screen', () => {
 
       await app.tap(channel);
 
-      expect(decodeURIComponent((await app.waitForDeviceEvent('openUrl')).url.split(prefix)[1]!)).toBe(preview);
+      expect(
+        decodeURIComponent((await app.waitForDeviceEvent('openUrl')).url.split(prefix)[1]!),
+      ).toBe(preview);
     });
   }
 
@@ -109,7 +125,9 @@ test.describe('on the link screen', () => {
     await app.tap('SMS');
 
     const { url } = await app.waitForDeviceEvent('openUrl');
-    expect(decodeURIComponent(url)).toMatch(/^sms:\?body=Ad \(affiliate link\): .* 71% of retail accounts lose money\.$/);
+    expect(decodeURIComponent(url)).toMatch(
+      /^sms:\?body=Ad \(affiliate link\): .* 71% of retail accounts lose money\.$/,
+    );
   });
 });
 
@@ -134,8 +152,13 @@ test('a cached warning is dropped when its review date passes offline', async ({
   expect((await app.waitForDeviceEvent('shareText')).message).toContain(GENERAL_WARNING);
 });
 
-test('an unacknowledged disclosure version is asked for before anything is shared', async ({ app }) => {
-  const { partnerId } = await app.signInAs('new', `DELETE FROM disclosure_acknowledgement WHERE partner_id = :'partnerId'`);
+test('an unacknowledged disclosure version is asked for before anything is shared', async ({
+  app,
+}) => {
+  const { partnerId } = await app.signInAs(
+    'new',
+    `DELETE FROM disclosure_acknowledgement WHERE partner_id = :'partnerId'`,
+  );
 
   await app.tap('Share');
   await app.getByRole('checkbox').click();
@@ -143,5 +166,9 @@ test('an unacknowledged disclosure version is asked for before anything is share
   await app.tap('Share');
 
   await expect(app.getByRole('dialog', 'System share sheet')).toBeVisible();
-  expect(runSql(`SELECT version FROM disclosure_acknowledgement WHERE partner_id = :'partnerId'`, { partnerId })).toBe('1');
+  expect(
+    runSql(`SELECT version FROM disclosure_acknowledgement WHERE partner_id = :'partnerId'`, {
+      partnerId,
+    }),
+  ).toBe('1');
 });

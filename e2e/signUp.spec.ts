@@ -1,10 +1,18 @@
-import { chooseCountry, completeOnboarding, createEmail, fillOnboarding, registerWithEmail } from './support/onboarding';
+import {
+  chooseCountry,
+  completeOnboarding,
+  createEmail,
+  fillOnboarding,
+  registerWithEmail,
+} from './support/onboarding';
 import { runSql } from './support/database';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ app }) => app.launch());
 
-test('check 1: a new email sign-up reaches Home with one live link and tier Bronze', async ({ app }) => {
+test('check 1: a new email sign-up reaches Home with one live link and tier Bronze', async ({
+  app,
+}) => {
   await registerWithEmail(app);
   await completeOnboarding(app);
 
@@ -23,7 +31,9 @@ test('the risk disclosure opens offline before sign-in', async ({ app }) => {
   await expect(app.getByRole('heading', 'Earnings are not guaranteed')).toBeVisible();
 });
 
-test('an unreachable server leaves the sign-up form filled in, with a retry notice', async ({ app }) => {
+test('an unreachable server leaves the sign-up form filled in, with a retry notice', async ({
+  app,
+}) => {
   const email = createEmail();
   await app.setOffline(true);
 

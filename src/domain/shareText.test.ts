@@ -1,7 +1,12 @@
 import { buildChannelUrl, buildShareMessage, selectCurrentWarning } from './shareText';
 
 const general = { standard: 'General.', short: 'Risky.' };
-const warning = { standard: '71% lose money here.', short: '71% lose.', reviewDate: '2027-03-31', general };
+const warning = {
+  standard: '71% lose money here.',
+  short: '71% lose.',
+  reviewDate: '2027-03-31',
+  general,
+};
 const content = { text: 'Join.', url: 'https://broker.example/?ref=CODE' };
 
 test.each([

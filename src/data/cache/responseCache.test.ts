@@ -2,7 +2,13 @@ import { createFakeStorage } from '../../../test/fakeServices';
 import { createCacheStorage } from './cacheStorage';
 import { MAX_CACHE_SIZE, MAX_CACHED_RESPONSES, selectEvictions } from './responseCacheThunks';
 
-const createResponse = (url: string, fetchedAt: number, size = 2) => ({ url, queryKey: url, fetchedAt, size, data: {} });
+const createResponse = (url: string, fetchedAt: number, size = 2) => ({
+  url,
+  queryKey: url,
+  fetchedAt,
+  size,
+  data: {},
+});
 
 describe('selectEvictions', () => {
   test('evicts the oldest responses past the size limit', () => {
@@ -12,7 +18,9 @@ describe('selectEvictions', () => {
   });
 
   test('evicts the oldest responses past the count limit', () => {
-    const responses = Array.from({ length: MAX_CACHED_RESPONSES + 1 }, (_, time) => createResponse(`/${time}`, time));
+    const responses = Array.from({ length: MAX_CACHED_RESPONSES + 1 }, (_, time) =>
+      createResponse(`/${time}`, time),
+    );
 
     expect(selectEvictions(responses)).toEqual([responses[0]]);
   });
@@ -26,7 +34,8 @@ describe('selectEvictions', () => {
 
 describe('cacheStorage', () => {
   test('loads an entry of format version 1', async () => {
-    const entry = '{"url":"/links","queryKey":"listLinks(undefined)","data":{"results":[]},"fetchedAt":5,"size":14}';
+    const entry =
+      '{"url":"/links","queryKey":"listLinks(undefined)","data":{"results":[]},"fetchedAt":5,"size":14}';
     const storage = createFakeStorage(new Map([['response:v1:account:/links', entry]]));
 
     expect(await createCacheStorage(storage).load('account')).toEqual([JSON.parse(entry)]);
@@ -41,7 +50,9 @@ describe('cacheStorage', () => {
   });
 
   test('skips a corrupt entry and keeps the rest', async () => {
-    const cacheStorage = createCacheStorage(createFakeStorage(new Map([['response:v1:account:/me', '{"url']])));
+    const cacheStorage = createCacheStorage(
+      createFakeStorage(new Map([['response:v1:account:/me', '{"url']])),
+    );
     await cacheStorage.save('account', createResponse('/links', 1));
 
     expect(await cacheStorage.load('account')).toEqual([createResponse('/links', 1)]);

@@ -6,7 +6,9 @@ import { createHttpClient } from './httpClient';
 const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
 
 /** Returns a client whose access token has expired. */
-const createExpiredClient = async (respondToRefresh: () => FakeResponse | Promise<FakeResponse>) => {
+const createExpiredClient = async (
+  respondToRefresh: () => FakeResponse | Promise<FakeResponse>,
+) => {
   const tokenStore = createTokenStore(createFakeStorage());
   await tokenStore.start({ accessToken: 'old-access', refreshToken: 'old-refresh' });
   const refresh = jest.fn(respondToRefresh);
@@ -17,7 +19,13 @@ const createExpiredClient = async (respondToRefresh: () => FakeResponse | Promis
     }
     return headers.Authorization === 'Bearer new-access' ? { data: url } : { status: 401 };
   });
-  const client = createHttpClient({ baseUrl: '', tokenStore, adapter, onSessionExpired, onReachabilityChange: jest.fn() });
+  const client = createHttpClient({
+    baseUrl: '',
+    tokenStore,
+    adapter,
+    onSessionExpired,
+    onReachabilityChange: jest.fn(),
+  });
   return { client, tokenStore, refresh, onSessionExpired };
 };
 
@@ -38,13 +46,16 @@ test('a refused refresh ends the session', async () => {
   expect(onSessionExpired).toHaveBeenCalledTimes(1);
 });
 
-test.each<FakeResponse>(['unreachable', { status: 503 }, { status: 429 }])('a refresh that fails with %j keeps the session', async response => {
-  const { client, onSessionExpired } = await createExpiredClient(() => response);
+test.each<FakeResponse>(['unreachable', { status: 503 }, { status: 429 }])(
+  'a refresh that fails with %j keeps the session',
+  async response => {
+    const { client, onSessionExpired } = await createExpiredClient(() => response);
 
-  await expect(client.request({ url: '/a' })).rejects.toBeDefined();
+    await expect(client.request({ url: '/a' })).rejects.toBeDefined();
 
-  expect(onSessionExpired).not.toHaveBeenCalled();
-});
+    expect(onSessionExpired).not.toHaveBeenCalled();
+  },
+);
 
 test('a refresh that finishes after sign-out stores no tokens', async () => {
   const { client, tokenStore } = await createExpiredClient(async () => {

@@ -19,13 +19,14 @@ export const useScreenScroll = (queries: QueryState[]) => {
   const hasFooter = useContext(FooterHeightContext) > 0;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refetchAll = () => Promise.all(queries.map(query => query.refetch()));
-  const handleFocus = useEffectEvent(refetchAll);
+  const handleFocus = useEffectEvent(() =>
+    queries.filter(query => !query.isFetching).forEach(query => query.refetch()),
+  );
   useEffect(() => navigation?.addListener('focus', () => handleFocus()), [navigation]);
 
   const handlePull = async () => {
     setIsRefreshing(true);
-    await refetchAll();
+    await Promise.all(queries.map(query => query.refetch()));
     setIsRefreshing(false);
   };
 
