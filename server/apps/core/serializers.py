@@ -39,12 +39,15 @@ class SingleLineField(serializers.CharField):
         return " ".join(super().to_internal_value(data).split())
 
 
+def format_amount(amount: Decimal) -> str:
+    """Write a rounded amount with all of its decimal places and without an exponent."""
+    return f"{amount:f}"
+
+
 @extend_schema_field({"type": "string", "format": "decimal"})
 class AmountField(serializers.Field[Decimal, str, str, Any]):
-    """Renders a rounded amount with all of its decimal places and without an exponent."""
-
     def to_representation(self, value: Decimal) -> str:
-        return f"{value:f}"
+        return format_amount(value)
 
 
 class ErrorBodySerializer(Serializer):

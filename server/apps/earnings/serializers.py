@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from apps.core.pagination import PageSerializer
@@ -9,9 +11,10 @@ from apps.core.serializers import (
     PeriodSerializer,
     Serializer,
     create_enum_field,
+    format_amount,
 )
 from apps.earnings.models import CommissionType, PayoutStatus
-from apps.earnings.selectors.breakdown import GroupBy
+from apps.earnings.selectors.breakdown import Bucket, GroupBy
 
 
 class BreakdownQuerySerializer(PeriodQuerySerializer):
@@ -35,6 +38,17 @@ class BreakdownBucketSerializer(Serializer):
     date = serializers.DateField()
     total = AmountField()
     segments = BreakdownSegmentSerializer(many=True)
+
+    def to_representation(self, instance: Bucket) -> dict[str, Any]:
+        """Skip DRF's per-field calls, which dominate a response of a thousand segments."""
+        return {
+            "date": instance.date.isoformat(),
+            "total": format_amount(instance.total),
+            "segments": [
+                {"group_key": segment.group_key, "amount": format_amount(segment.amount)}
+                for segment in instance.segments
+            ],
+        }
 
 
 class CurrencyBreakdownSerializer(Serializer):

@@ -9,7 +9,17 @@ from collections.abc import AsyncIterator
 from typing import IO, Any
 
 from django.db import connection
-from django.db.models import Case, DecimalField, F, Func, TextField, Value, When
+from django.db.models import (
+    Case,
+    DecimalField,
+    F,
+    FilteredRelation,
+    Func,
+    Q,
+    TextField,
+    Value,
+    When,
+)
 from django.db.models.functions import Greatest, Left
 from django.db.models.lookups import In
 
@@ -41,20 +51,25 @@ COLUMNS: dict[str, Any] = {
     "Date": F("period_date"),
     "Type": TYPE_NAME,
     "Platform": _escape_formula("platform"),
-    "Link": _escape_formula("link__label"),
-    "Campaign": _escape_formula("link__campaign"),
+    "Link": _escape_formula("own_link__label"),
+    "Campaign": _escape_formula("own_link__campaign"),
     "Amount": AMOUNT,
     "Currency": F("currency"),
     "Reference": _escape_formula("external_id"),
-    "Payout reference": _escape_formula("payout__external_id"),
+    "Payout reference": _escape_formula("own_payout__external_id"),
     "Note": _escape_formula("note"),
 }
 
 
 def write_statement(*, partner: Partner, period: Period) -> IO[bytes]:
     """Write to a temporary file, so that a slow download holds no database connection."""
-    commissions = filter_commissions(partner=partner, period=period).order_by("period_date", "id")
-    sql, parameters = commissions.values_list(*COLUMNS.values()).query.sql_with_params()
+    # Without the conditions, each join hashes the rows of every partner.
+    commissions = filter_commissions(partner=partner, period=period).annotate(
+        own_link=FilteredRelation("link", condition=Q(link__partner=partner)),
+        own_payout=FilteredRelation("payout", condition=Q(payout__partner=partner)),
+    )
+    selection = commissions.order_by("period_date", "id").values_list(*COLUMNS.values())
+    sql, parameters = selection.query.sql_with_params()
     query = connection.ops.compose_sql(sql, parameters)  # type: ignore[attr-defined]
     file = tempfile.TemporaryFile()  # noqa: SIM115
     # Without the byte order mark, Excel reads the file in the system code page.
