@@ -33,8 +33,8 @@ export const TierProgressCard: FC<{ progress: TierProgress }> = ({ progress }) =
           <Text variant="secondary" color="onGradientSecondary">
             {t('tiers.current', { tier: t(`common.tierNames.${current.tier}`) })}
           </Text>
-          <Row wrap gap={0} align="baseline" style={styles.points}>
-            <Text variant="display" color="onGradient">
+          <Row wrap gap={0} align="baseline">
+            <Text variant="display" color="onGradient" style={styles.points}>
               {formatCount(shownPoints)}
             </Text>
             <Text weight="semiBold" color="onGradient">
@@ -71,4 +71,4 @@ export const TierProgressCard: FC<{ progress: TierProgress }> = ({ progress }) =
   );
 };
 
-const styles = StyleSheet.create({ card: { gap: 10 }, points: { columnGap: 8 } });
+const styles = StyleSheet.create({ card: { gap: 10 }, points: { marginRight: 8 } });

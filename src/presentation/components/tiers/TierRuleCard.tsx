@@ -38,8 +38,8 @@ export const TierRuleCard: FC<Props> = ({ rule, currentTier }) => {
       <Row>
         <TierMedal tier={rule.tier} size={44} />
         <Column gap={0} fill>
-          <Row wrap gap={0} align="baseline" style={styles.title}>
-            <Text role="heading" weight="bold">
+          <Row wrap gap={0} align="baseline">
+            <Text role="heading" weight="bold" style={styles.title}>
               {t(`common.tierNames.${rule.tier}`)}
             </Text>
             <Text variant="secondary" color="textSecondary">
@@ -58,4 +58,4 @@ export const TierRuleCard: FC<Props> = ({ rule, currentTier }) => {
   );
 };
 
-const styles = StyleSheet.create({ title: { columnGap: 6 } });
+const styles = StyleSheet.create({ title: { marginRight: 6 } });

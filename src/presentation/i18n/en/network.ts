@@ -1,8 +1,8 @@
 export const network = {
   title: 'Network',
   commission: 'Network commission',
-  subPartnerCount_one: '{{formattedCount}} sub-partner',
-  subPartnerCount_other: '{{formattedCount}} sub-partners',
+  summaryNote_one: '{{formattedCount}} sub-partner · {{period}}',
+  summaryNote_other: '{{formattedCount}} sub-partners · {{period}}',
   unattributed: 'The total includes {{amounts}} that isn’t from a current sub-partner.',
   offlineHint: 'Search and sorting need a connection.',
   invite: {
@@ -20,6 +20,7 @@ export const network = {
     subtitle_other: '{{tier}} · {{formattedCount}} active clients',
     activeNote: 'Active clients traded in the last 30 days.',
     noMatchesTitle: 'No sub-partner found',
+    noMatches: 'Check the spelling, or search for part of the name.',
   },
   sort: {
     title: 'Sort by',
@@ -45,13 +46,25 @@ export const network = {
     funnel: 'Their funnel',
     noEventsTitle: 'No activity in this period',
     noEvents: 'Their funnel appears once people click their links. Try a longer period.',
-    weakestStep: 'Weakest step: {{step}}',
     noWeakestStep: 'No weak step stands out in this period.',
-    advice: {
-      click: 'Check with them that their posts match what the sign-up page offers.',
-      signup: 'Suggest they tell new clients which documents verification needs.',
-      kyc: 'Suggest a short guide to deposit methods in their clients’ countries.',
-      deposit: 'Suggest a walkthrough of the platform on a demo account.',
+    /** Keyed by the earlier stage of the step. */
+    weakestStep: {
+      click: {
+        title: 'Weakest step: click to sign-up.',
+        advice: 'Check with them that their posts match what the sign-up page offers.',
+      },
+      signup: {
+        title: 'Weakest step: sign-up to verification.',
+        advice: 'Suggest they tell new clients which documents to have ready.',
+      },
+      kyc: {
+        title: 'Weakest step: verification to deposit.',
+        advice: 'Suggest a short guide to the deposit methods in their clients’ countries.',
+      },
+      deposit: {
+        title: 'Weakest step: deposit to first trade.',
+        advice: 'Suggest a walkthrough of the platform on a demo account.',
+      },
     },
     privacy: 'Their own earnings, payouts and email stay private.',
   },
