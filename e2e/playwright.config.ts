@@ -6,13 +6,16 @@ import { testEnvironment } from '../dev/scripts/environment';
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel error';
 const previewUrl = `http://localhost:${testEnvironment.PREVIEW_PORT}`;
 
+const PATH_DIRECTORIES = (process.env.PATH ?? '').split(delimiter);
+/** The headless shell opens a page in half the time of the full browser. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 /** Without a match, Playwright falls back to the browser that it installs itself. */
 const findChromium = (): string | undefined =>
   process.env.CHROMIUM_PATH ??
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap(directory => ['chromium', 'chromium-browser'].map(name => join(directory, name)))
-    .find(existsSync);
+  CHROMIUM_NAMES.flatMap(name => PATH_DIRECTORIES.map(directory => join(directory, name))).find(
+    existsSync,
+  );
 
 const serverOptions = {
   cwd: '..',
@@ -36,7 +39,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking', '--disable-component-update'],
+      args: ['--disable-background-networking', '--disable-component-update', '--disable-gpu'],
     },
   },
   projects: [
