@@ -1,18 +1,13 @@
 """Makes chosen routes slow or failing. `POST /dev/faults` adds a fault and `DELETE` clears them."""
 
 import asyncio
-import json
-from collections.abc import Awaitable, Callable, Mapping
 from dataclasses import dataclass
 from typing import Any, Literal
 
 from django.http import parse_cookie
 
+from apps.core.asgi import Application, Message, Receive, Send, send_json
 from apps.core.error_responses import build_error_body
-
-Message = Mapping[str, Any]
-Send = Callable[[Message], Awaitable[None]]
-Receive = Callable[[], Awaitable[Message]]
 
 SCOPE_COOKIE = "faultScope"
 DELTA_EVENT = b"event: delta"
@@ -45,7 +40,7 @@ def clear_faults(scope: str | None) -> None:
 
 
 class FaultInjector:
-    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
+    def __init__(self, application: Application) -> None:
         self.application = application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
@@ -89,9 +84,7 @@ async def _discard_message(message: Message) -> None:
 
 async def _send_error(send: Send, status: int, field: str | None) -> None:
     body = build_error_body("injected_fault", f"The dev server was told to answer {status}.", field)
-    headers = [(b"content-type", b"application/json")]
-    await send({"type": "http.response.start", "status": status, "headers": headers})
-    await send({"type": "http.response.body", "body": json.dumps(body).encode()})
+    await send_json(send, status, body)
 
 
 def _delay_deltas(send: Send, delay_ms: int) -> Send:

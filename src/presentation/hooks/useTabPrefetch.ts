@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { api, type Feature } from '../../data/api';
+import { getFeedArgs } from '../components/toolkit/feedArgs';
 import { useAppDispatch } from '../redux/hooks';
 import { useAccount } from './useAccount';
 
@@ -15,6 +16,11 @@ const PREFETCHES: { feature?: Feature; action: ReturnType<typeof prefetch> }[] =
   { action: prefetch('listTiers', undefined, OPTIONS) },
   { feature: 'link_sharing', action: prefetch('listLinks', undefined, OPTIONS) },
   { feature: 'plan_switch', action: prefetch('listPlans', undefined, OPTIONS) },
+  { feature: 'content_feed', action: prefetch('listContent', getFeedArgs(), OPTIONS) },
+  { feature: 'white_label', action: prefetch('getAppCatalogue', undefined, OPTIONS) },
+  { feature: 'white_label', action: prefetch('listWhiteLabelRequests', {}, OPTIONS) },
+  { feature: 'sponsorship', action: prefetch('getSponsorshipLimits', undefined, OPTIONS) },
+  { feature: 'sponsorship', action: prefetch('listSponsorshipRequests', {}, OPTIONS) },
   { feature: 'network', action: prefetch('getNetwork', { period: 'this_month' }, OPTIONS) },
   { feature: 'assistant', action: prefetch('listAssistantMessages', {}, OPTIONS) },
   { feature: 'assistant', action: prefetch('getAssistantSuggestions', undefined, OPTIONS) },

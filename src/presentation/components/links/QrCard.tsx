@@ -1,12 +1,12 @@
-import { useRef, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import type Svg from 'react-native-svg';
 import type { LinkSummary } from '../../../data/api';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSharing } from '../../hooks/useSharing';
+import { useSvgExport } from '../../hooks/useSvgExport';
 import { brandColors, radius } from '../../theme';
 import { Button, Card, Row, showToast } from '../common';
 import { LinkAddress } from './LinkAddress';
@@ -18,17 +18,7 @@ export const QrCard: FC<{ link: LinkSummary }> = ({ link }) => {
   const { t } = useTranslation();
   const { clipboard, files, share } = useServices();
   const { warning, buildMessage, getLinkContent } = useSharing();
-  const image = useRef<Svg>(null);
-
-  const exportImage = async () => {
-    const content = await new Promise<string>(resolve => image.current?.toDataURL(resolve));
-    return files.writeCacheFile({
-      name: `tributary-qr-${link.code}.png`,
-      mimeType: 'image/png',
-      encoding: 'base64',
-      content,
-    });
-  };
+  const [image, exportImage] = useSvgExport(`tributary-qr-${link.code}.png`);
 
   const saveImage = useAction(async () => {
     if ((await files.saveImage(await exportImage())) === 'saved') {
