@@ -1,7 +1,6 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from decimal import Decimal
-from fractions import Fraction
 from typing import Any
 from uuid import UUID
 
@@ -70,8 +69,7 @@ def get_network_summary(*, partner: Partner, period: Period) -> NetworkSummary:
     )
     commissions_by_id: dict[UUID | None, list[Money]] = defaultdict(list)
     for total in totals:
-        exact_amounts = {key: Fraction(amount) for key, amount in sums[total.currency].items()}
-        amounts = allocate_total(total.amount, exact_amounts, decimal_places[total.currency])
+        amounts = allocate_total(total.amount, sums[total.currency], decimal_places[total.currency])
         for sub_partner_id, amount in amounts.items():
             commissions_by_id[sub_partner_id].append(Money(total.currency, amount))
     return NetworkSummary(
@@ -88,7 +86,7 @@ def search_sub_partners(
 ) -> QuerySet[Partner]:
     """Annotate `active_client_count` and `position`, the row's index from 1 under `sort`.
 
-    Pages are cut by `position`, because a cursor on the sort key cannot pass 1,000 equal values.
+    Pages are cut by `position`, which is unique and of one type whatever the sort key is.
     `currency` selects the commissions that `SubPartnerSort.COMMISSION` compares.
     """
     sub_partners = _list_sub_partners_with_counts(partner)

@@ -10,7 +10,7 @@ from apps.core.periods import Period
 from apps.network.selectors import SubPartnerSort
 from apps.partners.models import Partner
 from apps.referrals.selectors.links import get_default_link
-from tests.clients import create_api_client, get_error
+from tests.clients import create_api_client, fetch_all_pages, get_error
 from tests.factories import FunnelEventFactory, PartnerFactory
 
 
@@ -186,11 +186,7 @@ def test_next_page_starts_after_page_size(api, partner, count, has_next):
 def test_pages_return_each_of_1100_tied_rows_once(api, partner):
     expected_ids = sorted(str(row.id) for row in insert_sub_partners(partner, 1100))
 
-    page = api.get("/network").json()
-    rows = page["results"]
-    while page["next"] and len(rows) <= len(expected_ids):
-        page = api.get("/network", {"cursor": page["next"]}).json()
-        rows += page["results"]
+    rows = fetch_all_pages(api, "/network")
 
     assert [row["id"] for row in rows] == expected_ids
 

@@ -1,13 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, date, datetime
-from threading import Barrier
+from functools import partial
 
 import pytest
-from django.db import connection
 
 from apps.partners.models import Plan
 from apps.programme.tasks import record_due_plan_switches
 from tests.clients import create_api_client, get_error
+from tests.concurrency import run_concurrently
 from tests.factories import PartnerFactory
 
 pytestmark = pytest.mark.usefixtures("freeze_in_january")
@@ -164,19 +163,12 @@ def test_beat_schedules_the_job(settings):
 def test_20_concurrent_requests_create_one_pending_switch(committing_db):
     partner = PartnerFactory()
     plan_ids = ["turnover", "cpa"] * 10
-    clients = [create_api_client(partner.user) for _ in plan_ids]
-    barrier = Barrier(len(plan_ids))
+    calls = [
+        partial(request_switch, create_api_client(partner.user), plan_id) for plan_id in plan_ids
+    ]
 
-    def send_request(api, plan_id):
-        barrier.wait()
-        try:
-            return request_switch(api, plan_id)
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(plan_ids)) as executor:
-        responses = list(executor.map(send_request, clients, plan_ids))
+    responses = run_concurrently(calls)
 
     accepted, *refused = sorted(responses, key=lambda response: response.status_code)
     assert [get_error(response) for response in refused] == [(422, "planId", "switch_pending")] * 19
-    assert fetch_plan_ids(clients[0]) == ("revshare", accepted.json()["plan"]["id"])
+    assert read_plan_columns(partner)[:2] == ("revshare", accepted.json()["plan"]["id"])
