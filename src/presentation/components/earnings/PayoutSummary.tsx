@@ -20,6 +20,7 @@ import {
   Touchable,
   type TimelineStep,
 } from '../common';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { RowsSkeleton, SkeletonBlock } from '../skeletons';
 import { PayoutFailure } from './PayoutFailure';
 import { PAYOUT_STATUS_STYLES } from './payoutStatus';
@@ -77,6 +78,7 @@ export const PayoutSummary: FC<{ payout: Payout }> = ({ payout }) => {
       </Column>
       {payout.status === 'failed' && <PayoutFailure reason={payout.failureReason} />}
       <PayoutTimeline payout={payout} />
+      {payout.status === 'pending' && <NotificationPrompt topic="payouts" />}
       <RowGroup>
         <DetailRow
           label={t('earnings.payout.account')}

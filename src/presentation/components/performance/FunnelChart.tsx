@@ -16,6 +16,11 @@ const MARKERS = {
   biggestDropOff: { tone: 'danger', icon: 'trending-down' },
   lowestConversion: { tone: 'warning', icon: undefined },
 } as const;
+const LOSS_FILLS = {
+  biggestDropOff: { color: 'danger', opacity: 0.25 },
+  lowestConversion: { color: 'series3', opacity: 0.4 },
+  unmarked: { color: 'series1', opacity: 0.18 },
+} as const;
 
 type Marker = keyof typeof MARKERS;
 
@@ -89,6 +94,7 @@ export const FunnelChart: FC<{ funnel: Funnel }> = ({ funnel }) => {
         const { stage, clientCount } = stageCount;
         const previous = stages[index - 1];
         const marker = findMarker(funnel, stage);
+        const lossFill = LOSS_FILLS[marker ?? 'unmarked'];
         return (
           <Fragment key={stage}>
             {previous && <Step from={previous} to={stageCount} marker={marker} />}
@@ -105,8 +111,8 @@ export const FunnelChart: FC<{ funnel: Funnel }> = ({ funnel }) => {
                   <Rect
                     {...BAR_SHAPE}
                     width={barWidths[index - 1]}
-                    fill={colors[marker ? MARKERS[marker].tone : 'series1']}
-                    fillOpacity={0.2}
+                    fill={colors[lossFill.color]}
+                    fillOpacity={lossFill.opacity}
                   />
                 )}
                 <Rect

@@ -117,14 +117,16 @@ export const LinkTableRow: FC<RowProps> = ({ link, currency, sortMetric, maxValu
           </View>
         ))}
       </Row>
-      {sortValue > 0 && (
-        <View
-          style={[
-            styles.bar,
-            { width: `${(100 * sortValue) / maxValue}%`, backgroundColor: colors.series1 },
-          ]}
-        />
-      )}
+      <View style={[styles.track, { backgroundColor: colors.muted }]}>
+        {sortValue > 0 && (
+          <View
+            style={[
+              styles.bar,
+              { width: `${(100 * sortValue) / maxValue}%`, backgroundColor: colors.series1 },
+            ]}
+          />
+        )}
+      </View>
     </Touchable>
   );
 };
@@ -141,8 +143,9 @@ const styles = StyleSheet.create({
   // The extra point is the border of the rows below.
   header: { paddingHorizontal: GUTTER + 1 },
   headerCell: { flexDirection: 'row', alignItems: 'center', gap: 1, minHeight: TOUCH_TARGET },
-  row: { gap: 3, paddingVertical: 9 },
+  row: { gap: 2, paddingVertical: 8 },
   label: { fontSize: 14 },
   cell: { flexDirection: 'row' },
-  bar: { height: 3, minWidth: 3, borderRadius: 2 },
+  track: { height: 4, marginTop: 2, marginBottom: 3, borderRadius: 2 },
+  bar: { height: 4, minWidth: 4, borderRadius: 2 },
 });

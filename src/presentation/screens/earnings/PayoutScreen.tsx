@@ -6,8 +6,7 @@ import { formatCount } from '../../../domain/numbers';
 import { Button, Notice, SectionHeader } from '../../components/common';
 import { CommissionRow } from '../../components/earnings/CommissionRow';
 import { PayoutSkeleton, PayoutSummary } from '../../components/earnings/PayoutSummary';
-import { Screen, ScreenList, ScreenScrollView, StackHeader } from '../../components/layout';
-import { QueryView } from '../../components/query';
+import { Screen, ScreenList, StackHeader } from '../../components/layout';
 import { RowsSkeleton } from '../../components/skeletons';
 import { useFeature } from '../../hooks/useAccount';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -16,15 +15,13 @@ import { useRouteParams } from '../../navigation/types';
 
 const getCommissionKey = (commission: Commission) => commission.reference;
 
-export const PayoutScreen: FC = () => {
+const PayoutView: FC<{ payoutId: string }> = ({ payoutId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { payoutId } = useRouteParams<'Payout'>();
   const hasAssistant = useFeature('assistant');
   const payoutQuery = useCachedQuery('getPayout', { payoutId });
   const commissionsQuery = usePagedQuery('listPayoutCommissions', { payoutId }, getCommissionKey);
-  // A notification can replace `payoutId`; the previous payout must not stand in for the new one.
-  const payout = payoutQuery.isPlaceholder ? undefined : payoutQuery.data;
+  const payout = payoutQuery.data;
 
   const askButton = payout && hasAssistant && (
     <Button
@@ -40,39 +37,40 @@ export const PayoutScreen: FC = () => {
     />
   );
 
+  const summary = payout && (
+    <>
+      <PayoutSummary payout={payout} />
+      {payout.commissionCount > 0 && (
+        <SectionHeader
+          title={t('earnings.payout.commissions', {
+            count: payout.commissionCount,
+            commissionCount: formatCount(payout.commissionCount),
+          })}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen header={<StackHeader title={t('earnings.payout.title')} />} footer={askButton}>
-      {payout ? (
-        <ScreenList
-          query={commissionsQuery}
-          queries={[payoutQuery]}
-          items={commissionsQuery.items}
-          getItemKey={getCommissionKey}
-          renderItem={commission => <CommissionRow commission={commission} />}
-          layout="rows"
-          header={
-            <>
-              <PayoutSummary payout={payout} />
-              {payout.commissionCount > 0 && (
-                <SectionHeader
-                  title={t('earnings.payout.commissions', {
-                    count: payout.commissionCount,
-                    commissionCount: formatCount(payout.commissionCount),
-                  })}
-                />
-              )}
-            </>
-          }
-          skeleton={<RowsSkeleton />}
-          empty={<Notice tone="neutral" message={t('earnings.payout.noCommissions')} />}
-        />
-      ) : (
-        <ScreenScrollView queries={[payoutQuery]}>
-          <QueryView query={{ ...payoutQuery, data: undefined }} skeleton={<PayoutSkeleton />}>
-            {() => null}
-          </QueryView>
-        </ScreenScrollView>
-      )}
+      {/* Until the payout is known, the list shows the payout's loading and error states. */}
+      <ScreenList
+        query={payout ? commissionsQuery : payoutQuery}
+        queries={payout ? [payoutQuery] : []}
+        items={payout ? commissionsQuery.items : []}
+        getItemKey={getCommissionKey}
+        renderItem={commission => <CommissionRow commission={commission} />}
+        layout="rows"
+        header={summary}
+        skeleton={payout ? <RowsSkeleton /> : <PayoutSkeleton />}
+        empty={<Notice tone="neutral" message={t('earnings.payout.noCommissions')} />}
+      />
     </Screen>
   );
+};
+
+/** A notification can replace `payoutId`; the key keeps the previous payout from showing. */
+export const PayoutScreen: FC = () => {
+  const { payoutId } = useRouteParams<'Payout'>();
+  return <PayoutView key={payoutId} payoutId={payoutId} />;
 };
