@@ -1,12 +1,8 @@
 import type { Locator } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
-import {
-  disableFeature,
-  insertCommission,
-  insertPayout,
-  openTabWithRows,
-} from './support/dashboards';
+import { insertCommission, insertPayout, openTabWithRows } from './support/dashboards';
 import { expect, test } from './support/test';
+import { buildFeaturesOffSql } from './support/toolkit';
 
 const PENDING_PAYOUT = insertPayout({ reference: 'P1', amount: '70', status: 'pending' });
 
@@ -95,7 +91,7 @@ test('“Ask about this payout” sends the question with the payout’s id', as
 });
 
 test('“Ask about this payout” is hidden without the assistant', async ({ app }) => {
-  await openPayout(app, [PENDING_PAYOUT, disableFeature('assistant', 'TK')]);
+  await openPayout(app, [PENDING_PAYOUT, buildFeaturesOffSql('NF', ['assistant'])]);
 
   await expect(app.getText('Waiting to be credited')).toBeVisible();
   await expect(app.getButton('Ask about this payout')).toBeHidden();

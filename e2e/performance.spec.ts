@@ -1,7 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
 import {
   applyCustomPeriod,
-  disableFeature,
   insertCommission,
   insertEvents,
   insertLink,
@@ -11,6 +10,7 @@ import {
 } from './support/dashboards';
 import { runSql } from './support/database';
 import { expect, test } from './support/test';
+import { buildFeaturesOffSql } from './support/toolkit';
 
 const getStages = (app: AppDriver) => app.page.getByTestId(/^funnel-stage:/);
 const getStage = (app: AppDriver, stage: string) => app.getByTestId(`funnel-stage:${stage}`);
@@ -127,7 +127,7 @@ test.describe('funnel', () => {
   });
 
   test('“Ask why” is hidden without the assistant', async ({ app }) => {
-    await app.signInAs('acceptance', disableFeature('assistant', 'WF'));
+    await app.signInAs('acceptance', buildFeaturesOffSql('WF', ['assistant']));
     await app.openTab('Performance');
 
     await expect(app.getText('100 clicked, 40 signed up.')).toBeVisible();
@@ -213,7 +213,7 @@ test.describe('filters', () => {
     const requestedUrls: string[] = [];
     page.on('request', request => requestedUrls.push(request.url()));
 
-    await openPerformance(app, [disableFeature('link_sharing', 'PN')]);
+    await openPerformance(app, [buildFeaturesOffSql('PN', ['link_sharing'])]);
 
     await expect(app.getText('No clicks in this period')).toBeVisible();
     await expect(app.getButton(/^Link: |^Share your link$/)).toBeHidden();

@@ -80,12 +80,6 @@ export const insertPayout = ({ reference, amount, status, failureReason }: Payou
   VALUES (${scopeReference(reference)}, :'partnerId', ${amount}, 'USD', '${status}', '4821',
     ${status === 'credited' ? 'now()' : 'NULL'}, ${quote(failureReason)});`;
 
-/** Moves the partner to `country`, which no other test may use, and turns `feature` off there. */
-export const disableFeature = (feature: string, country: string): string => `
-  UPDATE partner SET country = '${country}' WHERE id = :'partnerId';
-  INSERT INTO feature_rule (country, feature, enabled) VALUES ('${country}', '${feature}', false)
-  ON CONFLICT DO NOTHING;`;
-
 /** Signs in as a new partner for whom the operator has run `statements`, and opens `tabName`. */
 export const openTabWithRows = async (
   app: AppDriver,

@@ -26,6 +26,7 @@ import { PeriodPicker } from '../../components/periods';
 import { useSheet } from '../../components/sheets';
 import { RowsSkeleton } from '../../components/skeletons';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePeriodLabel } from '../../hooks/usePeriodLabel';
 import { useRouteParams } from '../../navigation/types';
 import { GUTTER } from '../../theme';
@@ -54,6 +55,7 @@ const NoLinks: FC<{ filter: LinkFilterName; search: string }> = ({ filter, searc
 export const CompareLinksScreen: FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const getPeriodLabel = usePeriodLabel();
   const params = useRouteParams<'CompareLinks'>();
   const [period, setPeriod] = useState(params?.period ?? DEFAULT_PERFORMANCE_PERIOD);
@@ -146,14 +148,7 @@ export const CompareLinksScreen: FC = () => {
           link={sheetLink}
           onOpenLink={() => navigation.navigate('LinkDetail', { linkId: sheetLink.id })}
           onSeeFunnel={() =>
-            navigation.navigate(
-              'Tabs',
-              {
-                screen: 'Performance',
-                params: { period, linkId: sheetLink.id, linkLabel: sheetLink.label },
-              },
-              { pop: true },
-            )
+            openTab('Performance', { period, linkId: sheetLink.id, linkLabel: sheetLink.label })
           }
         />
       )}
