@@ -40,7 +40,7 @@ export const SwitchRow: FC<Props> = ({ icon, title, subtitle, isOn, disabled, on
       onPress={() => onChange(!isOn)}
     >
       <ListRow
-        leading={<IconTile icon={icon} />}
+        leading={<IconTile icon={icon} tone="neutral" />}
         title={title}
         subtitle={subtitle}
         trailing={
