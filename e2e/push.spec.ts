@@ -157,6 +157,18 @@ test('turning a switch on asks for permission', async ({ app }) => {
   await expect.poll(() => countPushTokens(partner)).toBe(1);
 });
 
+test('an open request offers notifications until the partner decides', async ({ app }) => {
+  const partner = await app.signInAs('new');
+  const requestId = insertRequest('white_label_request', partner);
+  await launchFromNotification(app, 'white_label_request', requestId);
+
+  await app.tap('Notify me');
+  await app.tap('Allow');
+
+  await expect(app.getButton('Notify me')).toBeHidden();
+  await expect.poll(() => countPushTokens(partner)).toBe(1);
+});
+
 test('a denied permission can be granted in the phone’s settings', async ({ app }) => {
   const partner = await app.signInAs('new');
   await app.tap('Open your profile');
@@ -198,11 +210,12 @@ test('signing out removes the token', async ({ app }) => {
   await expect.poll(() => countPushTokens(partner)).toBe(0);
 });
 
-test('the token moves to the next account after an offline sign-out', async ({ app }) => {
+test('the token moves to the next account when the sign-out did not reach the server', async ({
+  app,
+}) => {
   const firstPartner = await signInWithNotifications(app);
-  await app.setOffline(true);
+  await app.injectFault({ kind: '503', path: '/auth/logout' });
   await app.page.evaluate(() => window.preview.signOut());
-  await app.setOffline(false);
 
   const nextPartner = await app.signInAs('new');
 
