@@ -44,6 +44,6 @@ export const buildHistorySql = (exchangeCount: number): string => `
   INSERT INTO chat_message (partner_id, role, status, text, question_id, created_at,
                             context, cards, actions, source_slugs, suggestions)
   SELECT partner_id, 'assistant', 'complete',
-         'Reply to **' || text || '**' || repeat(E'\\n- A list item', substr(text, 10)::int % 5),
+         '**Reply** to ' || text || repeat(E'\\n- A list item', substr(text, 10)::int % 5),
          id, created_at + interval '1 microsecond', '{}', '[]', '[]', '[]', '[]'
   FROM question`;

@@ -1,14 +1,15 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Exchange } from '../../../data/assistant/history';
 import { addDays, formatShortDate } from '../../../domain/dates';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppSelector } from '../../redux/hooks';
-import { GAP, GUTTER, TOUCH_TARGET, useTheme } from '../../theme';
-import { IconButton, Row, Text, TextButton } from '../common';
+import { GAP, GUTTER } from '../../theme';
+import { IconButton, Text } from '../common';
 import { ExchangeRow } from './ExchangeRow';
+import { HistoryError, HistorySpinner } from './historyStatus';
 import { listThreadItems, type ThreadItem } from './threadItems';
 import type { ChatHistory } from './useChatHistory';
 import { useThreadScroll } from './useThreadScroll';
@@ -35,31 +36,6 @@ const DateLabel: FC<{ date: string }> = ({ date }) => {
     >
       {relativeLabels[date] ?? formatShortDate(date, currentDate)}
     </Text>
-  );
-};
-
-/** Has one height in every state, so that loading moves no message. */
-const HistoryStatus: FC<{ history: ChatHistory }> = ({ history: { query, paging } }) => {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isNewestPageMissing = query.data === undefined && query.error !== undefined;
-  return (
-    <Row justify="center" style={styles.historyStatus}>
-      {paging.status === 'loading' && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-      )}
-      {(paging.status === 'failed' || isNewestPageMissing) && (
-        <>
-          <Text variant="secondary" color="textSecondary">
-            {t('assistant.thread.olderFailed')}
-          </Text>
-          <TextButton
-            label={t('common.retry')}
-            onPress={isNewestPageMissing ? query.refetch : paging.loadNextPage}
-          />
-        </>
-      )}
-    </Row>
   );
 };
 
@@ -112,13 +88,15 @@ export const Thread: FC<Props> = ({ exchanges, history }) => {
           maintainVisibleContentPosition={CONTENT_POSITION}
           onStartReached={paging.loadNextPage}
           onStartReachedThreshold={1}
+          onLoad={scroll.handleLoad}
           onScroll={scroll.handleScroll}
           onContentSizeChange={scroll.handleContentSizeChange}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          ListHeaderComponent={<HistoryStatus history={history} />}
+          ListHeaderComponent={<HistoryError history={history} />}
         />
       )}
+      {paging.status === 'loading' && <HistorySpinner />}
       {!scroll.isAtEnd && (
         <View style={styles.scrollButton}>
           <IconButton
@@ -135,6 +113,5 @@ export const Thread: FC<Props> = ({ exchanges, history }) => {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   date: { paddingTop: 4, paddingBottom: GAP },
-  historyStatus: { minHeight: TOUCH_TARGET, paddingHorizontal: GUTTER },
   scrollButton: { position: 'absolute', right: GUTTER, bottom: 8 },
 });

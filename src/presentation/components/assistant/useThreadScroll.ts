@@ -16,6 +16,7 @@ export const useThreadScroll = (items: ThreadItem[], pinnedKey: string | undefin
   const lastKey = items.at(-1)?.key;
   const lastIndex = items.length - 1;
   const metrics = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
+  const isLoaded = useRef(false);
   const scrolledKey = useRef(lastKey);
 
   useEffect(() => {
@@ -50,11 +51,15 @@ export const useThreadScroll = (items: ThreadItem[], pinnedKey: string | undefin
       contentHeight: nativeEvent.contentSize.height,
     });
 
-  /** Only a growing reply moves the end; an older page shifts the offset by as much as it adds. */
+  /** Before the list has loaded, its offset is not yet at the end. */
   const handleContentSizeChange = (_width: number, contentHeight: number) => {
-    if (pinnedKey !== undefined) {
+    if (isLoaded.current) {
       updateMetrics({ contentHeight });
     }
+  };
+
+  const handleLoad = () => {
+    isLoaded.current = true;
   };
 
   const scrollToEnd = () => list.current?.scrollToEnd({ animated: isAnimated });
@@ -64,6 +69,7 @@ export const useThreadScroll = (items: ThreadItem[], pinnedKey: string | undefin
     viewportHeight,
     isAtEnd,
     handleLayout,
+    handleLoad,
     handleScroll,
     handleContentSizeChange,
     scrollToEnd,
