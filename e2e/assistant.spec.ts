@@ -70,7 +70,10 @@ test('a cut stream keeps its text, and a retry adds no second question', async (
   expect(listStoredMessages()).toEqual(['user complete', 'assistant complete']);
 });
 
-test('returning to the foreground picks up a reply that the server finished', async ({ app, page }) => {
+test('returning to the foreground picks up a reply that the server finished', async ({
+  app,
+  page,
+}) => {
   await injectReplyFault(app, { kind: '503' });
   const requestSent = page.waitForRequest(request => request.method() === 'POST');
   await sendQuestion(app, FUNNEL_QUESTION);
@@ -117,6 +120,16 @@ test('a 422 returns the text to the field and says why', async ({ app }) => {
   await injectReplyFault(app, { kind: '422', field: 'text' });
   await sendQuestion(app, FUNNEL_QUESTION);
   await expect(app.getByRole('alert')).toContainText('told to answer 422');
+  await expect(app.getField('Your question')).toHaveValue(FUNNEL_QUESTION);
+});
+
+test('a 429 returns the text to the field and says to wait', async ({ app, page }) => {
+  const json = { field: null, code: 'throttled', message: 'Too many attempts.' };
+  await page.route('**/assistant/messages', route =>
+    route.request().method() === 'POST' ? route.fulfill({ status: 429, json }) : route.continue(),
+  );
+  await sendQuestion(app, FUNNEL_QUESTION);
+  await expect(app.getByRole('alert')).toContainText('Wait a minute');
   await expect(app.getField('Your question')).toHaveValue(FUNNEL_QUESTION);
 });
 

@@ -35,6 +35,12 @@ const createHistoryFaultScenario = (name: string, kind: 'delay' | '503'): Scenar
   },
 });
 
+const LARGE_EARNINGS_SQL = `
+  INSERT INTO commission (external_id, partner_id, type, platform, amount, currency, period_date)
+  SELECT :'partnerId' || platform, :'partnerId', 'revshare', platform, amount, 'USD', current_date
+  FROM (VALUES ('A trading platform with a very long name', 987654321.09), ('MT5', -123456789.01))
+    AS rows (platform, amount)`;
+
 const withHistory = { setupSql: buildHistorySql(40) };
 
 export const assistantScenarios: Scenario[] = [
@@ -43,6 +49,9 @@ export const assistantScenarios: Scenario[] = [
   createScenario('funnel', app => askQuestion(app, FUNNEL_QUESTION)),
   createScenario('earnings', app => askQuestion(app, 'How much did I earn last month?'), {
     persona: 'busy',
+  }),
+  createScenario('large-amounts', app => askQuestion(app, 'Split my earnings by platform'), {
+    setupSql: LARGE_EARNINGS_SQL,
   }),
   createScenario('payout', app => askQuestion(app, 'Show my latest payout'), { persona: 'busy' }),
   createScenario('tier', app => askQuestion(app, 'How far am I from the next tier?')),
@@ -67,6 +76,14 @@ export const assistantScenarios: Scenario[] = [
     await app.setOffline(true);
   }),
   createScenario('menu', app => app.tap('More actions'), withHistory),
+  createScenario(
+    'clear',
+    async app => {
+      await app.tap('More actions');
+      await app.tap(/^Clear chat/);
+    },
+    withHistory,
+  ),
   createScenario('article', async app => {
     await askQuestion(app, RULES_QUESTION);
     await app.tap(/^Read: /);
