@@ -8,6 +8,8 @@ import { useIsOffline } from '../../redux/hooks';
 import { Notice } from '../common';
 import { usePlanSwitch } from './usePlanSwitch';
 
+const NON_BREAKING_DATE_FORMAT = 'D\u00a0MMM\u00a0YYYY';
+
 export const PendingSwitchNotice: FC<{ planSwitch: PlanSwitch }> = ({ planSwitch }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -23,7 +25,7 @@ export const PendingSwitchNotice: FC<{ planSwitch: PlanSwitch }> = ({ planSwitch
       icon="calendar-clock"
       message={t('plans.pending.message', {
         plan: planSwitch.plan.name,
-        date: formatDate(planSwitch.effectiveDate),
+        date: formatDate(planSwitch.effectiveDate, NON_BREAKING_DATE_FORMAT),
       })}
       action={canCancel ? action : undefined}
     />

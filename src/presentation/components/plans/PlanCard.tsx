@@ -23,29 +23,27 @@ export const PlanCard: FC<Props> = ({ plan, isCurrent, effectiveDate, onSelect }
   const { t } = useTranslation();
   return (
     <Card testID={`plan:${plan.id}`} isHighlighted={isCurrent} onPress={onSelect}>
-      <Row>
-        <Row align="flex-start" fill>
-          <IconTile icon={ICONS[plan.type]} />
-          <Column gap={2} fill>
-            <Row wrap gap={4} justify="space-between">
-              <Text variant="heading">{plan.name}</Text>
-              {isCurrent && <Badge tone="success" icon="check" label={t('plans.current')} />}
-              {effectiveDate !== undefined && (
-                <Badge
-                  icon="clock"
-                  label={t('plans.from', { date: formatDate(effectiveDate, 'D MMM') })}
-                />
-              )}
-            </Row>
-            <Text weight="semiBold" color="primary">
-              {plan.rateText}
-            </Text>
-            <Text variant="secondary" color="textSecondary">
-              {plan.description}
-            </Text>
-          </Column>
-        </Row>
-        {onSelect && <Icon name="chevron-right" size={18} color="textSecondary" />}
+      <Row align="flex-start">
+        <IconTile icon={ICONS[plan.type]} />
+        <Column gap={2} fill>
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="heading">{plan.name}</Text>
+            {isCurrent && <Badge tone="success" icon="check" label={t('plans.current')} />}
+            {effectiveDate !== undefined && (
+              <Badge
+                icon="clock"
+                label={t('plans.from', { date: formatDate(effectiveDate, 'D MMM') })}
+              />
+            )}
+            {onSelect && <Icon name="chevron-right" size={18} color="textSecondary" />}
+          </Row>
+          <Text weight="semiBold" color="primary">
+            {plan.rateText}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {plan.description}
+          </Text>
+        </Column>
       </Row>
     </Card>
   );
