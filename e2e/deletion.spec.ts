@@ -52,7 +52,7 @@ test('the confirmation names pending payouts and sub-partners', async ({ app }) 
   await openDeletion(app);
 
   await expect(app.getText('1 payout is pending: $1,120.00.')).toBeVisible();
-  await expect(app.getText('1 sub-partner')).toBeVisible();
+  await expect(app.getText('You have 1 sub-partner.')).toBeVisible();
 });
 
 test('nothing is deleted until the box is ticked', async ({ app }) => {

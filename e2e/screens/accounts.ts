@@ -101,6 +101,8 @@ export const accountScenarios: Scenario[] = [
     open: async app => {
       await openProfile(app);
       await app.setOffline(true);
+      await app.returnToForeground();
+      await app.getText('You’re offline.').waitFor();
     },
   },
   createProfileScenario('profile-edit', 'new', ['Edit']),

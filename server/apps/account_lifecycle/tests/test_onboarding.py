@@ -1,10 +1,10 @@
 import pytest
 
-from apps.accounts.tests.concurrency import run_concurrently
 from apps.compliance.models import ClosedCountry, DisclosureAcknowledgement
 from apps.partners.models import Partner, Plan
 from apps.referrals.models import ReferralLink
 from tests.clients import create_api_client, get_error
+from tests.concurrency import run_concurrently
 from tests.factories import PartnerFactory, UserFactory
 
 PROFILE = {
@@ -120,7 +120,7 @@ def test_repeated_onboarding_returns_the_same_partner(onboard, master):
 def test_concurrent_onboarding_creates_one_partner_and_link(committing_db):
     user = UserFactory()
 
-    responses = run_concurrently(lambda: create_api_client(user).put("/me", PROFILE), 3)
+    responses = run_concurrently([lambda: create_api_client(user).put("/me", PROFILE)] * 3)
 
     assert [response.status_code for response in responses] == [200] * 3
     assert (Partner.objects.count(), ReferralLink.objects.count()) == (1, 1)

@@ -10,7 +10,6 @@ from django.utils import timezone
 from apps.accounts.models import VerificationCode
 from apps.accounts.services import codes
 from apps.accounts.services.credentials import register_user
-from apps.accounts.tests.concurrency import run_concurrently
 from apps.accounts.tests.helpers import (
     EMAIL,
     create_client_from_tokens,
@@ -21,6 +20,7 @@ from apps.accounts.tests.helpers import (
     sign_in_with,
 )
 from tests.clients import get_error
+from tests.concurrency import run_concurrently
 from tests.factories import PASSWORD
 
 INVALID_CODE = (422, "code", "invalid_code")
@@ -67,7 +67,9 @@ def test_code_allows_three_attempts(api, failure_count, expected_status):
 def test_concurrent_guesses_do_not_exceed_three_attempts(committing_db):
     registration = register()
 
-    run_concurrently(lambda: verify(create_client_from_tokens(registration), get_wrong_code()), 6)
+    run_concurrently(
+        [lambda: verify(create_client_from_tokens(registration), get_wrong_code())] * 6
+    )
 
     assert VerificationCode.objects.get().attempt_count == 3
 

@@ -8,7 +8,6 @@ from django.utils import timezone
 
 from apps.accounts.models import OAuthCode, Provider, User
 from apps.accounts.services.oauth import hash_s256
-from apps.accounts.tests.concurrency import run_concurrently
 from apps.accounts.tests.helpers import (
     CODE_VERIFIER,
     EMAIL,
@@ -22,6 +21,7 @@ from apps.accounts.tests.helpers import (
     sign_in_with,
 )
 from tests.clients import get_error
+from tests.concurrency import run_concurrently
 
 INVALID_CODE = (422, "code", "invalid_code")
 for_each_provider = pytest.mark.parametrize("provider", Provider.values)
@@ -161,7 +161,7 @@ def test_code_is_stored_hashed():
 def test_code_is_exchanged_once_under_concurrency(committing_db):
     code = authorize("google")["code"]
 
-    responses = run_concurrently(lambda: exchange_code("google", code), 4)
+    responses = run_concurrently([lambda: exchange_code("google", code)] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 422, 422, 422]
 

@@ -6,9 +6,9 @@ from django.utils import timezone
 
 from apps.accounts.models import AuthSession, User
 from apps.accounts.services.sessions import start_session
-from apps.accounts.tests.concurrency import run_concurrently
 from apps.accounts.tests.helpers import create_client_from_tokens, log_in, post_anonymously
 from tests.clients import create_api_client, get_error
+from tests.concurrency import run_concurrently
 from tests.factories import UserFactory
 
 SESSION_EXPIRED = (401, None, "session_expired")
@@ -65,7 +65,9 @@ def test_refresh_rotates_the_token(login):
 def test_concurrent_refreshes_get_the_same_token(committing_db):
     token = start_session(user=UserFactory()).refresh_token
 
-    responses = run_concurrently(lambda: post_anonymously("/auth/refresh", refreshToken=token), 4)
+    responses = run_concurrently(
+        [lambda: post_anonymously("/auth/refresh", refreshToken=token)] * 4
+    )
 
     assert {get_jti(response) for response in responses} == {AuthSession.objects.get().current_jti}
 

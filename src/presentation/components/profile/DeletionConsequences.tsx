@@ -2,15 +2,15 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DeletionSummary, PartnerDeletionSummary } from '../../../data/api';
 import { formatMoney, type Money } from '../../../domain/money';
-import { Column, IconTile, ListRow, Notice, RowGroup, SectionHeader } from '../common';
+import { IconTile, ListRow, Notice, RowGroup, SectionHeader } from '../common';
 
 const listAmounts = (amounts: Money[]): string => amounts.map(formatMoney).join(', ');
 
-const UnpaidMoneyWarning: FC<{ partner: PartnerDeletionSummary }> = ({ partner }) => {
+const DeletionWarnings: FC<{ partner: PartnerDeletionSummary }> = ({ partner }) => {
   const { t } = useTranslation();
-  const { pendingPayoutCount, pendingPayoutTotals, unpaidEarnings } = partner;
+  const { pendingPayoutCount, pendingPayoutTotals, subPartnerCount, unpaidEarnings } = partner;
   return (
-    <Column gap={8}>
+    <>
       {pendingPayoutCount > 0 && (
         <Notice
           tone="warning"
@@ -30,18 +30,23 @@ const UnpaidMoneyWarning: FC<{ partner: PartnerDeletionSummary }> = ({ partner }
           message={t('profile.deletion.unpaidEarningsEffect')}
         />
       )}
-    </Column>
+      {subPartnerCount > 0 && (
+        <Notice
+          icon="network"
+          title={t('profile.deletion.subPartners', { count: subPartnerCount })}
+          message={t('profile.deletion.subPartnersEffect')}
+        />
+      )}
+    </>
   );
 };
 
 export const DeletionConsequences: FC<{ summary: DeletionSummary }> = ({ summary }) => {
   const { t } = useTranslation();
   const { partner, loginRetentionDays } = summary;
-  const hasUnpaidMoney =
-    partner !== null && partner.pendingPayoutCount + partner.unpaidEarnings.length > 0;
   return (
     <>
-      {hasUnpaidMoney && <UnpaidMoneyWarning partner={partner} />}
+      {partner && <DeletionWarnings partner={partner} />}
       <SectionHeader title={t('profile.deletion.deletedHeading')} />
       <RowGroup>
         {partner && (
@@ -68,13 +73,6 @@ export const DeletionConsequences: FC<{ summary: DeletionSummary }> = ({ summary
         <>
           <SectionHeader title={t('profile.deletion.keptHeading')} />
           <RowGroup>
-            {partner && partner.subPartnerCount > 0 && (
-              <ListRow
-                leading={<IconTile icon="network" tone="neutral" />}
-                title={t('profile.deletion.subPartners', { count: partner.subPartnerCount })}
-                subtitle={t('profile.deletion.subPartnersEffect')}
-              />
-            )}
             {partner && (
               <ListRow
                 leading={<IconTile icon="receipt-text" tone="neutral" />}

@@ -19,7 +19,7 @@ export const IdentityCard: FC = () => {
           </Text>
         </View>
         <Column gap={2} fill>
-          <Text variant="metric" color="onGradient">
+          <Text variant="metric" color="onGradient" numberOfLines={2}>
             {displayName}
           </Text>
           {email !== '' && (

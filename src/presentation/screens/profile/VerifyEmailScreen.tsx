@@ -27,6 +27,10 @@ export const VerifyEmailScreen: FC = () => {
   const form = useForm<MailedCodeRequest>({ defaultValues: { code: '' } });
   const requestCode = () => requestEmailCode().unwrap();
   const submitRequest = useSubmit(form, () => requestCode().then(() => setHasCode(true)));
+  const skipRequest = () => {
+    form.clearErrors();
+    setHasCode(true);
+  };
   const submitCode = useSubmit(form, async mailedCodeRequest => {
     await verifyEmail({ mailedCodeRequest }).unwrap();
     showToast(t('profile.verification.done'));
@@ -56,7 +60,7 @@ export const VerifyEmailScreen: FC = () => {
             <ResendCodeButton requestCode={requestCode} />
           </>
         ) : (
-          <TextButton label={t('auth.code.alreadyReceived')} onPress={() => setHasCode(true)} />
+          <TextButton label={t('auth.code.alreadyReceived')} onPress={skipRequest} />
         )}
       </FormScrollView>
     </Screen>
