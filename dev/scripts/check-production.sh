@@ -140,7 +140,7 @@ assert_equal 'a test login is refused' 422 \
 assert_equal 'the only user is the new one' 1 "$(run_sql 'SELECT count(*) FROM accounts_user')"
 assert_equal 'the dev routes are absent' 404 "$(get_status /dev/faults -X DELETE)"
 
-static_paths=$(send_request /admin/login/ | grep -oE '/static/[^"?]+' | sort -u)
+static_paths=$(send_request /admin/login/ | grep -oE '/static/[[:alnum:]_./-]+' | sort -u)
 assert_equal "the admin's static files are served" 200 \
   "$(for path in $static_paths; do get_status "$path" && echo; done | sort -u)"
 
