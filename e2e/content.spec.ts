@@ -76,7 +76,7 @@ test('a shared image has the artwork above printed text, and the caption is copi
   await expect(preview).toContainText(/Ad .*\?ref=\w{10}.*risk/);
   await expect(preview.locator('image')).toBeAttached();
 
-  await app.tap('Copy caption and share image');
+  await app.tap('Share image');
 
   const image = PNG.sync.read(await app.readFile((await app.waitForDeviceEvent('shareFile')).uri));
   const artworkEnd = image.width * Math.ceil(image.width / 2 + 1) * 4;
@@ -88,13 +88,26 @@ test('a shared image has the artwork above printed text, and the caption is copi
   expect(await app.readClipboard()).toBe(await app.getByTestId('content-message').textContent());
 });
 
+test('the link can be changed in the share sheet', async ({ app }) => {
+  await openFeed(app, SECOND_LINK_SQL);
+  await app.tap('Share');
+  const sheet = app.getByRole('dialog', 'Share this post');
+  const message = await app.getByTestId('content-message').innerText();
+
+  await sheet.getByRole('button', { name: /^Link:/ }).click();
+  await app.getByRole('radio', 'Telegram').click();
+
+  await expect(sheet.getByRole('button', { name: 'Link: Telegram' })).toBeVisible();
+  await expect(app.getByTestId('content-message')).not.toHaveText(message);
+});
+
 test('the text can be shared when the image cannot be downloaded', async ({ app }) => {
   await openFeed(app);
   await app.injectFault({ kind: '503', path: '/media' });
 
   await app.tap('Share');
   await expect(app.getText(/^The image couldn’t be loaded/)).toBeVisible();
-  await app.tap('Share as text');
+  await app.tap('Share text');
 
   expect((await app.waitForDeviceEvent('shareText')).message).toMatch(/^Ad .*\?ref=.*risk/s);
 });

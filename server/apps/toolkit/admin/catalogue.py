@@ -92,6 +92,4 @@ class ContentItemAdmin(ArtworkAdmin):
 class AppTemplateAdmin(ArtworkAdmin):
     list_display = ("name", "show_image", "layout", "is_offered", "position")
     list_editable = ("is_offered", "position")
-
-    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:
-        return ("id",) if obj else ()
+    fixed_fields = ("id",)

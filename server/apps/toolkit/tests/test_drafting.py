@@ -5,6 +5,7 @@ import pytest
 from apps.toolkit.models import ContentItem
 from apps.toolkit.tasks import draft_content_items
 from dev.server.model.views import Scenario
+from tests.back_office import create_staff_client
 
 pytest_plugins = ["dev.server.model.fixtures"]
 pytestmark = pytest.mark.django_db
@@ -12,12 +13,12 @@ pytestmark = pytest.mark.django_db
 DRAFT = {"title": "Know your spread", "body": "For Stories.", "caption": "The spread is a cost."}
 
 
-def test_drafted_item_stays_hidden_until_approved(fake_model, api, operator_client):
+def test_drafted_item_stays_hidden_until_approved(fake_model, api):
     draft_content_items()
     draft = ContentItem.objects.get(target_stage="kyc")
     assert api.get("/content").json()["results"] == []
 
-    operator_client.post(
+    create_staff_client().post(
         "/admin/toolkit/contentitem/", {"action": "publish_selected", "_selected_action": draft.id}
     )
 

@@ -1,16 +1,15 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
-from threading import Barrier
+from functools import partial
 
 import pytest
 import time_machine
-from django.db import connection
 
 from apps.core.periods import get_current_date
 from apps.partners.models import Partner, TierRule
 from apps.toolkit.models import SponsorshipRequest
 from apps.toolkit.tests.factories import SponsorshipRequestFactory
 from tests.clients import create_api_client, get_error
+from tests.concurrency import run_concurrently
 from tests.factories import PartnerFactory
 
 
@@ -172,17 +171,8 @@ def test_retry_of_the_third_request_returns_the_same_row(api, partner):
 def test_20_concurrent_requests_never_open_a_fourth(committing_db):
     user = PartnerFactory(tier="silver").user
     clients = [create_api_client(user) for _ in range(20)]
-    barrier = Barrier(len(clients))
 
-    def submit_request(api):
-        barrier.wait()
-        try:
-            return post_sponsorship(api).status_code
-        finally:
-            connection.close()
+    responses = run_concurrently([partial(post_sponsorship, api) for api in clients])
 
-    with ThreadPoolExecutor(len(clients)) as executor:
-        statuses = list(executor.map(submit_request, clients))
-
-    assert sorted(statuses) == [201] * 3 + [422] * 17
+    assert sorted(response.status_code for response in responses) == [201] * 3 + [422] * 17
     assert SponsorshipRequest.objects.count() == 3

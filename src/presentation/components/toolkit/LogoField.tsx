@@ -31,6 +31,13 @@ export const LogoField: FC<Props> = ({ value, onChange, error }) => {
       hint={problem ? undefined : t('toolkit.whiteLabel.logoHint')}
       error={error}
     >
+      {problem && (
+        <Notice
+          tone="warning"
+          icon="image-off"
+          message={t(`toolkit.whiteLabel.pickerProblems.${problem}`)}
+        />
+      )}
       <Row gap={8}>
         <Button
           fill
@@ -48,13 +55,6 @@ export const LogoField: FC<Props> = ({ value, onChange, error }) => {
           />
         )}
       </Row>
-      {problem && (
-        <Notice
-          tone="warning"
-          icon="image-off"
-          message={t(`toolkit.whiteLabel.pickerProblems.${problem}`)}
-        />
-      )}
     </FieldFrame>
   );
 };

@@ -9,8 +9,8 @@ import { ARTWORK_ASPECT_RATIO } from './ArtworkCard';
 
 interface Props {
   ref: Ref<Svg>;
-  /** Null reserves the artwork's space while it downloads. */
-  artworkUri: string | null;
+  /** Undefined while the artwork downloads. */
+  artworkUri: string | undefined;
   url: string;
   warning: string;
 }
@@ -40,7 +40,7 @@ export const ShareImage: FC<Props> = ({ ref, artworkUri, url, warning }) => {
           viewBox={`0 0 ${WIDTH} ${height}`}
         >
           <Rect width={WIDTH} height={height} fill={brandColors.qrBackground} />
-          {artworkUri !== null && (
+          {artworkUri !== undefined && (
             <Image
               href={artworkUri}
               width={WIDTH}

@@ -8,12 +8,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { radius } from '../../theme';
-import { EmptyState, IconTile, ListRow, SectionHeader } from '../common';
+import { EmptyState, IconTile, SectionHeader } from '../common';
 import { ScreenList } from '../layout';
 import { QueryView } from '../query';
 import { RowsSkeleton, SkeletonBlock } from '../skeletons';
 import { getItemId } from './getItemId';
-import { RequestBadge, STATUS_TONES } from './RequestProgress';
+import { STATUS_TONES } from './RequestProgress';
+import { RequestRow } from './RequestRow';
 import { SponsorshipAllowance } from './SponsorshipAllowance';
 
 const SponsorshipRow: FC<{ request: Sponsorship }> = ({ request }) => {
@@ -21,14 +22,14 @@ const SponsorshipRow: FC<{ request: Sponsorship }> = ({ request }) => {
   const navigation = useNavigation();
   const { currentDate } = useAccount().programme;
   return (
-    <ListRow
+    <RequestRow
       leading={<IconTile icon="calendar-days" tone={STATUS_TONES[request.status]} />}
       title={request.eventName}
       subtitle={t('toolkit.sponsorship.rowSubtitle', {
         amount: formatShortMoney(request),
         date: formatShortDate(request.eventDate, currentDate),
       })}
-      trailing={<RequestBadge status={request.status} />}
+      status={request.status}
       onPress={() => navigation.navigate('SponsorshipRequest', { requestId: request.id })}
     />
   );

@@ -1,14 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 
-type Download = { status: 'loading' | 'failed' } | { status: 'ready'; uri: string };
+interface Download {
+  status: 'none' | 'loading' | 'ready' | 'failed';
+  uri?: string;
+}
 
 /** Downloads `url` to the cache directory, so that an export never waits for the network. */
-export const useDownloadedImage = (url: string): Download => {
+export const useDownloadedImage = (url: string | null): Download => {
   const { files } = useServices();
   const [download, setDownload] = useState<Download>({ status: 'loading' });
 
   useEffect(() => {
+    if (url === null) {
+      return;
+    }
     let isCurrent = true;
     // Image caches are keyed by path, so each image keeps the unique name that the server gave it.
     const name = url.replace(/\?.*/, '').replace(/.*\//, '');
@@ -21,5 +27,5 @@ export const useDownloadedImage = (url: string): Download => {
     };
   }, [files, url]);
 
-  return download;
+  return url === null ? { status: 'none' } : download;
 };
