@@ -34,6 +34,19 @@ const contentScenarios: Scenario[] = [
     },
   },
   {
+    name: 'content-exported-image',
+    persona: 'new',
+    open: async app => {
+      await openFeed(app);
+      await app.tap('Share');
+      await app
+        .getByRole('img', /^The image/)
+        .locator('image')
+        .waitFor();
+      await app.tap('Share image');
+    },
+  },
+  {
     name: 'content-links',
     persona: 'busy',
     open: async app => {
