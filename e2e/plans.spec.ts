@@ -2,7 +2,12 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import type { AppDriver } from './support/AppDriver';
 import { runSql } from './support/database';
-import { MAKE_MASTER_SQL, openPlans, SCHEDULE_TURNOVER_SQL } from './support/programme';
+import {
+  MAKE_MASTER_SQL,
+  openPlans,
+  refreshUntil,
+  SCHEDULE_TURNOVER_SQL,
+} from './support/programme';
 import { expect, test } from './support/test';
 
 dayjs.extend(utc);
@@ -120,9 +125,8 @@ test('the master plan appears only with the master role', async ({ app }) => {
   await expect(app.getByTestId('plan:master')).toBeHidden();
 
   runSql(MAKE_MASTER_SQL, { partnerId });
-  await app.returnToForeground();
 
-  await expect(app.getByTestId('plan:master')).toBeVisible();
+  await refreshUntil(app, () => app.getByTestId('plan:master').isVisible());
 });
 
 test('offline, plans show from the cache and cannot be switched', async ({ app }) => {
@@ -143,7 +147,6 @@ test('Plans closes when the account loses plan switching', async ({ app }) => {
   await expect(app.getByTestId('plan:cpa')).toBeVisible();
 
   runSql(`UPDATE partner SET status = 'under_review' WHERE id = :'partnerId'`, { partnerId });
-  await app.returnToForeground();
 
-  await expect(app.getByRole('heading', 'Commission plan')).toBeHidden();
+  await refreshUntil(app, () => app.getByRole('heading', 'Commission plan').isHidden());
 });

@@ -7,6 +7,7 @@ import {
   MAKE_MASTER_SQL,
   openPlans,
   openTiers,
+  refreshUntil,
   SCHEDULE_TURNOVER_SQL,
 } from '../support/programme';
 import type { Scenario } from './scenario';
@@ -67,6 +68,8 @@ const planScenarios: Scenario[] = [
       await openPlanSheet(app);
       await app.injectFault({ kind: '422', path: '/plan-switch' });
       await app.tap(/^Switch from/);
+      await app.getByRole('alert').waitFor();
+      await app.getButton(/^Keep/).hover();
     },
   },
   {
@@ -98,8 +101,7 @@ const tierScenarios: Scenario[] = [
     persona: 'new',
     open: async (app, { partnerId }) => {
       runSql(buildPointsSql(5000), { partnerId });
-      await app.returnToForeground();
-      await app.getByRole('dialog').waitFor();
+      await refreshUntil(app, () => app.getByRole('dialog').isVisible());
     },
   },
   ...listLoadScenarios('tiers', '/tiers', openTiers),

@@ -8,17 +8,19 @@ import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { Column, GradientCard, Icon, ProgressBar, Row, Text } from '../common';
 import { TierMedal } from './TierMedal';
 
-export const TIER_PROGRESS_CARD_HEIGHT = 144;
+export const TIER_PROGRESS_CARD_HEIGHT = 160;
 
-const Milestone: FC<{ rule: TierRule }> = ({ rule }) => {
+const Milestone: FC<{ rule: TierRule; align?: 'right' }> = ({ rule, align }) => {
   const { t } = useTranslation();
   return (
-    <Text variant="secondary" color="onGradientSecondary">
-      {t('tiers.milestone', {
-        tier: t(`common.tierNames.${rule.tier}`),
-        points: formatCount(rule.minPoints),
-      })}
-    </Text>
+    <Column accessible gap={0} fill>
+      <Text variant="secondary" color="onGradient" align={align}>
+        {t(`common.tierNames.${rule.tier}`)}
+      </Text>
+      <Text variant="caption" color="onGradientSecondary" align={align}>
+        {formatCount(rule.minPoints)}
+      </Text>
+    </Column>
   );
 };
 
@@ -51,12 +53,12 @@ export const TierProgressCard: FC<{ progress: TierProgress }> = ({ progress }) =
             fraction={getTierFraction(progress)}
             label={t('tiers.progress', { tier: t(`common.tierNames.${next.tier}`) })}
           />
-          <Row gap={8} justify="space-between">
+          <Row gap={8} align="flex-start">
             <Milestone rule={current} />
             <Text variant="secondary" weight="semiBold" color="onGradient" align="center">
               {t('tiers.remaining', { points: formatCount(pointsToNext) })}
             </Text>
-            <Milestone rule={next} />
+            <Milestone rule={next} align="right" />
           </Row>
         </>
       ) : (

@@ -3,7 +3,7 @@ export const plans = {
   current: 'Current',
   until: 'Until {{date}}',
   from: 'From {{date}}',
-  rule: 'A switch starts on the first day of the next month, {{timeZone}} time.',
+  rule: 'A switch starts on the first day of the next month ({{timeZone}}).',
   onlyPlan: 'No other plan is offered on your account right now.',
   offlineHint: 'Switching plans needs a connection.',
   confirm: {

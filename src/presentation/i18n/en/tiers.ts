@@ -4,7 +4,6 @@ export const tiers = {
   pointsUnit_one: 'point',
   pointsUnit_other: 'points',
   threshold: '{{points}} points',
-  milestone: '{{tier}} · {{points}}',
   remaining: '{{points}} to go',
   progress: 'Progress to {{tier}}',
   top: 'Top tier. You’ve unlocked every benefit.',
