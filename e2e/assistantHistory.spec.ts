@@ -4,11 +4,15 @@ import {
   buildHistorySql,
   FUNNEL_QUESTION,
   getExchange,
+  injectReplyFault,
   openAssistant,
+  sendQuestion,
 } from './support/assistant';
 import { expect, test } from './support/test';
 
 const MAX_MOUNTED_ROWS = 40;
+/** The browser has no keyboard, so a shorter window stands in for it. */
+const VIEWPORT_WITH_KEYBOARD = { width: 390, height: 540 };
 const OLDER_PAGE_URL = /\/assistant\/messages\?cursor=/;
 
 const openHistory = async (app: AppDriver, exchangeCount: number) => {
@@ -32,6 +36,13 @@ const scrollUpUntilVisible = async (app: AppDriver, text: string, onStep = async
 
 const getScrollHeight = (app: AppDriver) =>
   app.getByTestId('thread').evaluate(thread => thread.scrollHeight);
+
+const expectQuestionAtTop = async (app: AppDriver, text: string) => {
+  const thread = await app.getByTestId('thread').boundingBox();
+  await expect
+    .poll(async () => (await getExchange(app, text).boundingBox())?.y)
+    .toBeCloseTo(thread?.y ?? NaN, -1);
+};
 
 test('1,000 messages scroll with a bounded number of mounted rows', async ({ app, page }) => {
   test.slow();
@@ -80,8 +91,21 @@ test('a question asked from far up the thread moves to the top of the screen', a
   await openHistory(app, 40);
   await scrollUpUntilVisible(app, 'Question 10');
   await askQuestion(app, FUNNEL_QUESTION);
-  const thread = await app.getByTestId('thread').boundingBox();
-  await expect
-    .poll(async () => (await getExchange(app, FUNNEL_QUESTION).boundingBox())?.y)
-    .toBeCloseTo(thread?.y ?? NaN, -1);
+  await expectQuestionAtTop(app, FUNNEL_QUESTION);
+});
+
+test('the latest message stays in view when the keyboard opens', async ({ app, page }) => {
+  await openHistory(app, 40);
+  await page.setViewportSize(VIEWPORT_WITH_KEYBOARD);
+  await expect(getExchange(app, 'Question 40')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a sent question stays at the top when the keyboard closes', async ({ app, page }) => {
+  await openHistory(app, 40);
+  await page.setViewportSize(VIEWPORT_WITH_KEYBOARD);
+  await injectReplyFault(app, { kind: 'delay', delayMs: 10_000 });
+  await sendQuestion(app, FUNNEL_QUESTION);
+  await page.setViewportSize({ ...VIEWPORT_WITH_KEYBOARD, height: 844 });
+  await expect(app.getText('Thinking')).toBeVisible();
+  await expectQuestionAtTop(app, FUNNEL_QUESTION);
 });

@@ -58,7 +58,7 @@ export const Thread: FC<Props> = ({ exchanges, history }) => {
   );
   const latestKey = exchanges.at(-1)?.key;
   const isLatestPinned = useAppSelector(state => state.assistant.lastAskedKey === latestKey);
-  const scroll = useThreadScroll(items, isLatestPinned ? latestKey : undefined);
+  const scroll = useThreadScroll(items, isLatestPinned);
   const latestMinHeight = isLatestPinned ? scroll.viewportHeight : undefined;
 
   const renderItem = useCallback<ListRenderItem<ThreadItem>>(
@@ -79,7 +79,7 @@ export const Thread: FC<Props> = ({ exchanges, history }) => {
     <View testID="thread-viewport" onLayout={scroll.handleLayout} style={styles.container}>
       {scroll.viewportHeight > 0 && (
         <FlashList
-          ref={scroll.list}
+          {...scroll.listProps}
           testID="thread"
           data={items}
           keyExtractor={getItemKey}
@@ -88,9 +88,6 @@ export const Thread: FC<Props> = ({ exchanges, history }) => {
           maintainVisibleContentPosition={CONTENT_POSITION}
           onStartReached={paging.loadNextPage}
           onStartReachedThreshold={1}
-          onLoad={scroll.handleLoad}
-          onScroll={scroll.handleScroll}
-          onContentSizeChange={scroll.handleContentSizeChange}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<HistoryError history={history} />}
