@@ -1,12 +1,7 @@
 import type { AppDriver } from './support/AppDriver';
 import { runSql } from './support/database';
 import { expect, test } from './support/test';
-
-/** Moves the partner to `country`, which no other test uses, and disables `features` there. */
-const disableFeatures = (country: string, features: string[]) => `
-  UPDATE partner SET country = '${country}' WHERE id = :'partnerId';
-  INSERT INTO feature_rule (country, feature, enabled)
-  SELECT '${country}', unnest(ARRAY['${features.join("', '")}']), false ON CONFLICT DO NOTHING`;
+import { buildFeaturesOffSql } from './support/toolkit';
 
 const expectTabs = (app: AppDriver, names: string[]) =>
   expect
@@ -26,13 +21,16 @@ test('a restricted partner has no way to share a link', async ({ app }) => {
 });
 
 test('with no Toolkit part left there is no Toolkit tab', async ({ app }) => {
-  await app.signInAs('new', disableFeatures('AD', ['content_feed', 'white_label', 'sponsorship']));
+  await app.signInAs(
+    'new',
+    buildFeaturesOffSql('AD', ['content_feed', 'white_label', 'sponsorship']),
+  );
 
   await expectTabs(app, ['Home', 'Links', 'Performance', 'Earnings']);
 });
 
 test('without the assistant no header has its button', async ({ app }) => {
-  await app.signInAs('new', disableFeatures('LI', ['assistant']));
+  await app.signInAs('new', buildFeaturesOffSql('LI', ['assistant']));
 
   await expect(app.getButton('Open the assistant')).toBeHidden();
 });
@@ -59,7 +57,7 @@ test('a flag switched off mid-form closes the screen with a notice', async ({ ap
   await app.openTab('Links');
   await app.tap('New link');
   await app.getField('Label').fill('Podcast');
-  runSql(disableFeatures('SM', ['link_sharing']), { partnerId });
+  runSql(buildFeaturesOffSql('SM', ['link_sharing']), { partnerId });
 
   await app.tap('Create link');
 
@@ -69,7 +67,7 @@ test('a flag switched off mid-form closes the screen with a notice', async ({ ap
 
 test('flags are refreshed on return to the foreground', async ({ app }) => {
   const { partnerId } = await app.signInAs('new');
-  runSql(disableFeatures('MC', ['link_sharing']), { partnerId });
+  runSql(buildFeaturesOffSql('MC', ['link_sharing']), { partnerId });
 
   await app.returnToForeground();
 

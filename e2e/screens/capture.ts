@@ -5,6 +5,7 @@ import { accountScenarios } from './accounts';
 import { assistantScenarios } from './assistant';
 import { dashboardScenarios } from './dashboards';
 import { linkScenarios } from './links';
+import { loadStateScenarios } from './loadStates';
 import { notificationScenarios } from './notifications';
 import { programmeScenarios } from './programme';
 import { startScenarios } from './start';
@@ -26,6 +27,7 @@ const SCENARIOS = [
   ...toolkitScenarios,
   ...accountScenarios,
   ...notificationScenarios,
+  ...loadStateScenarios,
 ];
 
 const listViolations = async (page: Page): Promise<string[]> => {

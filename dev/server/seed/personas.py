@@ -1,6 +1,7 @@
 import json
 import uuid
 from collections.abc import Callable
+from datetime import timedelta
 from decimal import Decimal
 from functools import cache
 from pathlib import Path
@@ -10,6 +11,7 @@ from typing import Any
 from allauth.account.models import EmailAddress
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
+from django.utils import timezone
 
 from apps.account_lifecycle.services.onboarding import onboard_partner
 from apps.accounts.models import User
@@ -115,16 +117,21 @@ def _create_master_partner(email: str) -> Partner:
         tier_points=12800,
     )
     _create_history(master, [], day_count=70, daily_clicks=8)
-    for name, tier_points, daily_clicks in [
-        ("FX Academy", 6100, 20),
-        ("Pip Club", 2400, 11),
-        ("Chart School", 1300, 6),
-        ("Market Minutes", 240, 2),
-        ("Desk Talk", 0, 0),
+    for name, tier_points, daily_clicks, age_days in [
+        ("FX Academy", 6100, 20, 410),
+        ("Pip Club", 2400, 11, 260),
+        ("Chart School", 1300, 6, 150),
+        ("Market Minutes", 240, 2, 85),
+        ("Desk Talk", 0, 0, 4),
     ]:
         sub_email = f"sub-{uuid.uuid4().hex[:8]}@tributary.example"
         sub_partner = _create_partner(
-            sub_email, name, Audience.EDUCATOR, master=master, tier_points=tier_points
+            sub_email,
+            name,
+            Audience.EDUCATOR,
+            master=master,
+            tier_points=tier_points,
+            created_at=timezone.now() - timedelta(days=age_days),
         )
         if daily_clicks:
             _create_history(sub_partner, [], day_count=70, daily_clicks=daily_clicks)
