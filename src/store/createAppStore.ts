@@ -10,7 +10,11 @@ import { responseCacheSlice } from '../data/cache/responseCacheSlice';
 import type { Dependencies } from '../data/dependencies';
 import { createHttpClient } from '../data/network/httpClient';
 import { preferencesSlice, restorePreferences } from '../data/preferences';
-import { reachabilityChanged, sessionSlice } from '../data/session/sessionSlice';
+import {
+  connectivityChanged,
+  reachabilityChanged,
+  sessionSlice,
+} from '../data/session/sessionSlice';
 import { discardSession, restoreSession, revokeEndedSession } from '../data/session/sessionThunks';
 import { createTokenStore } from '../data/session/tokenStore';
 import type { Services } from '../services';
@@ -71,7 +75,7 @@ export const createAppStore = ({ services, apiBaseUrl, httpAdapter }: Options): 
     );
     const unsubscribeFromConnectivity = services.connectivity.subscribe(isReachable => {
       const wasReachable = !store.getState().session.isOffline;
-      dispatch(reachabilityChanged(isReachable));
+      dispatch(connectivityChanged(isReachable));
       if (isReachable) {
         void store.dispatch(revokeEndedSession());
       }

@@ -44,6 +44,7 @@ export const TabBar: FC<BottomTabBarProps & { tabs: TabRoute[] }> = ({
         direction="vertical"
         colors={[colors.background, colors.background]}
         startOpacity={0}
+        endOffset={0.6}
       />
       <View role="tablist" aria-label={t('common.tabs.label')} style={styles.bar}>
         {tabs.map(({ name, icon }) => {

@@ -6,10 +6,17 @@ interface Props {
   colors: readonly [string, string];
   direction?: 'diagonal' | 'vertical';
   startOpacity?: number;
+  /** Where the second colour is reached, from 0 to 1. */
+  endOffset?: number;
 }
 
 /** Fills its parent. */
-export const Gradient: FC<Props> = ({ colors, direction = 'diagonal', startOpacity = 1 }) => {
+export const Gradient: FC<Props> = ({
+  colors,
+  direction = 'diagonal',
+  startOpacity = 1,
+  endOffset = 1,
+}) => {
   const id = useId();
   return (
     <View aria-hidden style={styles.container}>
@@ -17,7 +24,7 @@ export const Gradient: FC<Props> = ({ colors, direction = 'diagonal', startOpaci
         <Defs>
           <LinearGradient id={id} x1={0} y1={0} x2={direction === 'diagonal' ? 1 : 0} y2={1}>
             <Stop offset={0} stopColor={colors[0]} stopOpacity={startOpacity} />
-            <Stop offset={1} stopColor={colors[1]} />
+            <Stop offset={endOffset} stopColor={colors[1]} />
           </LinearGradient>
         </Defs>
         <Rect width={1} height={1} fill={`url(#${id})`} />

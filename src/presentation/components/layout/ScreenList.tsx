@@ -6,7 +6,7 @@ import type { QueryState } from '../../hooks/useCachedQuery';
 import type { Paging } from '../../hooks/usePagedQuery';
 import { GAP, useTheme } from '../../theme';
 import { Column, Notice, RowGroupItem } from '../common';
-import { placeholderStyle, QueryView, StaleDataNotice } from '../query';
+import { placeholderStyle, QueryView, ScreenQueriesContext, StaleDataNotice } from '../query';
 import type { ScreenQueryProps } from './ScreenScrollView';
 import { useScreenScroll } from './useScreenScroll';
 
@@ -53,47 +53,50 @@ const PagingStatus: FC<{ paging: Paging }> = ({ paging }) => {
 export const ScreenList = <Item,>({ query, items, layout, ...props }: Props<Item>) => {
   const queries = [query, ...(props.queries ?? [])];
   return (
-    <FlashList
-      {...useScreenScroll(queries)}
-      data={items}
-      keyExtractor={props.getItemKey}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      onEndReached={query.paging?.loadNextPage}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            layout === 'cards' && index > 0 && styles.card,
-            query.isPlaceholder && placeholderStyle,
-          ]}
-        >
-          {layout === 'rows' ? (
-            <RowGroupItem index={index} count={items.length}>
-              {props.renderItem(item)}
-            </RowGroupItem>
-          ) : (
-            props.renderItem(item)
-          )}
-        </View>
-      )}
-      ListHeaderComponent={
-        <Column>
-          <StaleDataNotice queries={queries} offlineHint={props.offlineHint} />
-          {props.header}
-          <View />
-        </Column>
-      }
-      ListEmptyComponent={
-        <QueryView query={query} skeleton={props.skeleton}>
-          {() => props.empty}
-        </QueryView>
-      }
-      ListFooterComponent={
-        <Column style={styles.footer}>
-          {query.paging && <PagingStatus paging={query.paging} />}
-          {props.footer}
-        </Column>
-      }
-    />
+    <ScreenQueriesContext value={queries}>
+      {' '}
+      <FlashList
+        {...useScreenScroll(queries)}
+        data={items}
+        keyExtractor={props.getItemKey}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        onEndReached={query.paging?.loadNextPage}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              layout === 'cards' && index > 0 && styles.card,
+              query.isPlaceholder && placeholderStyle,
+            ]}
+          >
+            {layout === 'rows' ? (
+              <RowGroupItem index={index} count={items.length}>
+                {props.renderItem(item)}
+              </RowGroupItem>
+            ) : (
+              props.renderItem(item)
+            )}
+          </View>
+        )}
+        ListHeaderComponent={
+          <Column>
+            <StaleDataNotice queries={queries} offlineHint={props.offlineHint} />
+            {props.header}
+            <View />
+          </Column>
+        }
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={props.skeleton}>
+            {() => props.empty}
+          </QueryView>
+        }
+        ListFooterComponent={
+          <Column style={styles.footer}>
+            {query.paging && <PagingStatus paging={query.paging} />}
+            {props.footer}
+          </Column>
+        }
+      />
+    </ScreenQueriesContext>
   );
 };
 

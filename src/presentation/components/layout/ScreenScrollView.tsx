@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { QueryState } from '../../hooks/useCachedQuery';
 import { GUTTER } from '../../theme';
 import { Column } from '../common';
-import { StaleDataNotice } from '../query';
+import { ScreenQueriesContext, StaleDataNotice } from '../query';
 import { FooterHeightContext } from './Screen';
 import { useScreenScroll } from './useScreenScroll';
 
@@ -25,7 +25,7 @@ export const ScreenScrollView: FC<PropsWithChildren<ScreenQueryProps>> = ({
   <ScrollView {...useScreenScroll(queries)}>
     <Column>
       <StaleDataNotice queries={queries} offlineHint={offlineHint} />
-      {children}
+      <ScreenQueriesContext value={queries}>{children}</ScreenQueriesContext>
     </Column>
   </ScrollView>
 );

@@ -1,10 +1,11 @@
-import type { FC, ReactNode } from 'react';
+import { useContext, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { QueryState } from '../../hooks/useCachedQuery';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { Column, EmptyState } from '../common';
 import { Skeleton } from '../skeletons';
+import { ScreenQueriesContext } from './ScreenQueriesContext';
 
 interface Props<Data> {
   query: QueryState<Data>;
@@ -20,6 +21,7 @@ interface Props<Data> {
 const QueryError: FC<{ query: QueryState }> = ({ query }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const failedQueries = useContext(ScreenQueriesContext).filter(other => other.error);
   const isUnreachable = query.error?.status === null;
   return (
     <EmptyState
@@ -32,7 +34,7 @@ const QueryError: FC<{ query: QueryState }> = ({ query }) => {
         variant: 'tinted',
         icon: 'refresh-cw',
         isLoading: query.isFetching,
-        onPress: query.refetch,
+        onPress: () => [query, ...failedQueries].forEach(failed => failed.refetch()),
       }}
     />
   );
@@ -48,11 +50,9 @@ export const QueryView = <Data,>({
   children,
 }: Props<Data>) => {
   if (query.data === undefined) {
-    return query.error ? (
-      !hidesError && <QueryError query={query} />
-    ) : (
-      <Skeleton>{skeleton}</Skeleton>
-    );
+    return query.error
+      ? !hidesError && <QueryError query={query} />
+      : skeleton && <Skeleton>{skeleton}</Skeleton>;
   }
   const content = isEmpty?.(query.data) ? empty : children(query.data);
   return content ? (

@@ -1,2 +1,3 @@
 export { placeholderStyle, QueryView } from './QueryView';
 export { StaleDataNotice } from './StaleDataNotice';
+export { ScreenQueriesContext } from './ScreenQueriesContext';
