@@ -55,8 +55,7 @@ class FaultInjector:
         elif fault.kind == "slow_stream":
             await self.application(scope, receive, _delay_deltas(send, fault.delay_ms))
         elif fault.kind == "lose_response":
-            await self.application(scope, receive, _discard_message)
-            await _send_error(send, 503, None)
+            await self.application(scope, receive, _replace_with_error(send))
         else:
             await _send_error(send, int(fault.kind), fault.field)
 
@@ -78,8 +77,12 @@ def _consume_fault(request: dict[str, Any]) -> Fault | None:
     return None
 
 
-async def _discard_message(message: Message) -> None:
-    pass
+def _replace_with_error(send: Send) -> Send:
+    async def send_error_at_end(message: Message) -> None:
+        if message["type"] == "http.response.body" and not message.get("more_body"):
+            await _send_error(send, 503, None)
+
+    return send_error_at_end
 
 
 async def _send_error(send: Send, status: int, field: str | None) -> None:
