@@ -2,6 +2,7 @@ import type { AppDriver } from './support/AppDriver';
 import {
   applyCustomPeriod,
   getChartPoint,
+  getEarningsChart,
   insertCommission,
   insertLink,
   openTabWithRows,
@@ -44,6 +45,21 @@ test.describe('breakdown', () => {
     await selectSegment(app, 'Link');
 
     await expect(getRows(app)).toHaveText([/^Main link.*\$120\.50$/, /^No link.*\$79\.25$/]);
+  });
+
+  test('a long breakdown shows six rows, and the rest on request', async ({ app }) => {
+    await openEarnings(
+      app,
+      Array.from({ length: 10 }, (_, index) =>
+        insertCommission({ amount: '1', platform: `P${index}` }),
+      ),
+    );
+    await selectSegment(app, 'Platform');
+    await expect(getRows(app)).toHaveCount(6);
+
+    await app.tap('Show 4 more');
+
+    await expect(getRows(app)).toHaveCount(10);
   });
 
   test('a commission that is loaded twice counts once', async ({ app }) => {
@@ -193,7 +209,7 @@ test.describe('on a phone in Los Angeles', () => {
     await selectSegment(app, 'Period');
 
     await expect(getRows(app)).toHaveText([/^Sun 1 Nov 2026/]);
-    await expect(app.getText('1 Nov')).toBeVisible();
+    await expect(getEarningsChart(app).getByText('1 Nov', { exact: true })).toBeVisible();
   });
 });
 

@@ -68,7 +68,7 @@ const tabScenarios = (['Performance', 'Earnings'] as const).flatMap((tab): Scena
       persona: 'acceptance',
       open: async app => {
         await app.openTab(tab);
-        await app.getByRole('img').waitFor();
+        await app.getByRole('img', /^(Clicks|Earnings by)/).waitFor();
         await app.setOffline(true);
       },
     },
@@ -77,7 +77,7 @@ const tabScenarios = (['Performance', 'Earnings'] as const).flatMap((tab): Scena
       persona: 'acceptance',
       open: async app => {
         await app.openTab(tab);
-        await app.getByRole('img').waitFor();
+        await app.getByRole('img', /^(Clicks|Earnings by)/).waitFor();
         await app.injectFault({ kind: '503' });
         await changePeriod(app);
       },
@@ -131,6 +131,7 @@ export const dashboardScenarios: Scenario[] = [
     open: async app => {
       await openLinkComparison(app);
       await selectSegment(app, /^To review/);
+      await app.tap('Sort by Depositors');
     },
   },
   {

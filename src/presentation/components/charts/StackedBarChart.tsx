@@ -65,7 +65,7 @@ const Chart: FC<Props & { width: number }> = ({ bars, formatTick, width }) => {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View collapsable={false}>
-        <Svg width={width} height={STACKED_CHART_HEIGHT}>
+        <Svg aria-hidden width={width} height={STACKED_CHART_HEIGHT}>
           {axis.ticks.map(tick => (
             <Fragment key={tick}>
               <Line

@@ -27,6 +27,10 @@ describe('createValueAxis', () => {
     expect(createValueAxis([[100, 70], [20]])).toEqual({ min: 0, max: 200, ticks: [0, 100, 200] });
   });
 
+  it('adds no tick for a stack that is just above one', () => {
+    expect(createValueAxis([[205]])).toEqual({ min: 0, max: 205, ticks: [0, 100, 200] });
+  });
+
   it('covers gains and reversals separately instead of their net sum', () => {
     expect(createValueAxis([[100, -130]])).toEqual({ min: -130, max: 100, ticks: [-100, 0, 100] });
   });
@@ -41,7 +45,7 @@ describe('createValueAxis', () => {
 
   it('has ticks for a fraction of a coin', () => {
     expect(createValueAxis([[0.00012345]]).ticks).toEqual(
-      [0, 0.00005, 0.0001, 0.00015].map(tick => expect.closeTo(tick, 10)),
+      [0, 0.00005, 0.0001].map(tick => expect.closeTo(tick, 10)),
     );
   });
 

@@ -34,8 +34,8 @@ const getTickInterval = (range: number): number => {
 };
 
 /**
- * Covers each stack's positive and negative sums. The top is rounded up to a tick; the bottom is
- * not, so that one small reversal does not take a whole interval.
+ * Covers each stack's positive and negative sums. The top extends to a tick only when one is near,
+ * and the bottom never does, so that a small excess or reversal does not take a whole interval.
  */
 export const createValueAxis = (stacks: number[][]): ValueAxis => {
   const highest = Math.max(0, ...stacks.map(stack => sumValues(stack.filter(value => value > 0))));
@@ -45,12 +45,12 @@ export const createValueAxis = (stacks: number[][]): ValueAxis => {
   }
   const interval = getTickInterval(highest - lowest);
   const negativeTickCount = Math.floor(-lowest / interval);
-  const positiveTickCount = Math.ceil(highest / interval);
+  const positiveTickCount = Math.round(highest / interval);
   const ticks = Array.from(
     { length: negativeTickCount + 1 + positiveTickCount },
     (_, index) => (index - negativeTickCount) * interval,
   );
-  return { min: lowest, max: positiveTickCount * interval, ticks };
+  return { min: lowest, max: Math.max(highest, positiveTickCount * interval), ticks };
 };
 
 /** Returns the function that maps a value to its y coordinate. */

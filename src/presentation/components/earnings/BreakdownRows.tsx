@@ -5,17 +5,21 @@ import { Swatch } from '../charts/Swatch';
 import { Row, Text, TextButton } from '../common';
 import type { BreakdownRow } from './breakdownView';
 
-const INITIAL_ROW_COUNT = 6;
+const COLLAPSED_ROW_COUNT = 6;
+/** Up to this many rows are all shown, since a button that hides one or two saves no space. */
+const MAX_UNCOLLAPSED_ROW_COUNT = 8;
 /** A breakdown by link can have a thousand rows, so they are mounted in batches. */
 const BATCH_SIZE = 100;
 
 export const BreakdownRows: FC<{ rows: BreakdownRow[] }> = ({ rows }) => {
   const { t } = useTranslation();
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
+  const isCollapsible = rows.length > MAX_UNCOLLAPSED_ROW_COUNT;
+  const shownRows = isCollapsible ? rows.slice(0, rowLimit) : rows;
   const nextBatchSize = Math.min(rows.length - rowLimit, BATCH_SIZE);
   return (
     <View>
-      {rows.slice(0, rowLimit).map(row => (
+      {shownRows.map(row => (
         <Row key={row.key} accessible testID="breakdown-row" gap={10} style={styles.row}>
           {row.color && <Swatch color={row.color} />}
           <Row fill gap={6} align="baseline">
@@ -31,7 +35,7 @@ export const BreakdownRows: FC<{ rows: BreakdownRow[] }> = ({ rows }) => {
           </Text>
         </Row>
       ))}
-      {rows.length > INITIAL_ROW_COUNT &&
+      {isCollapsible &&
         (nextBatchSize > 0 ? (
           <TextButton
             label={t('earnings.showMore', { count: nextBatchSize })}
@@ -40,7 +44,7 @@ export const BreakdownRows: FC<{ rows: BreakdownRow[] }> = ({ rows }) => {
         ) : (
           <TextButton
             label={t('earnings.showFewer')}
-            onPress={() => setRowLimit(INITIAL_ROW_COUNT)}
+            onPress={() => setRowLimit(COLLAPSED_ROW_COUNT)}
           />
         ))}
     </View>

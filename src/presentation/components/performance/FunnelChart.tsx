@@ -19,7 +19,6 @@ const MARKERS = {
 const LOSS_FILLS = {
   biggestDropOff: { color: 'danger', opacity: 0.25 },
   lowestConversion: { color: 'series3', opacity: 0.4 },
-  unmarked: { color: 'series1', opacity: 0.18 },
 } as const;
 
 type Marker = keyof typeof MARKERS;
@@ -76,7 +75,7 @@ const Step: FC<{ from: StageCount; to: StageCount; marker?: Marker }> = ({ from,
   );
 };
 
-/** Behind each bar, a tint the length of the previous one shows the clients lost in between. */
+/** On a marked step, a tint as long as the previous bar shows the clients who were lost. */
 export const FunnelChart: FC<{ funnel: Funnel }> = ({ funnel }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -94,7 +93,7 @@ export const FunnelChart: FC<{ funnel: Funnel }> = ({ funnel }) => {
         const { stage, clientCount } = stageCount;
         const previous = stages[index - 1];
         const marker = findMarker(funnel, stage);
-        const lossFill = LOSS_FILLS[marker ?? 'unmarked'];
+        const lossFill = marker && LOSS_FILLS[marker];
         return (
           <Fragment key={stage}>
             {previous && <Step from={previous} to={stageCount} marker={marker} />}
@@ -105,9 +104,9 @@ export const FunnelChart: FC<{ funnel: Funnel }> = ({ funnel }) => {
                 </Text>
                 <Text weight="bold">{formatCount(clientCount)}</Text>
               </Row>
-              <Svg width={width} height={BAR_SHAPE.height}>
+              <Svg aria-hidden width={width} height={BAR_SHAPE.height}>
                 <Rect {...BAR_SHAPE} width={width} fill={colors.muted} />
-                {previous && (
+                {lossFill && (
                   <Rect
                     {...BAR_SHAPE}
                     width={barWidths[index - 1]}

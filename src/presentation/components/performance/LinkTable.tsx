@@ -132,11 +132,11 @@ export const LinkTableRow: FC<RowProps> = ({ link, currency, sortMetric, maxValu
 };
 
 const columnStyles = StyleSheet.create({
-  clickCount: { flex: 48 },
-  signupCount: { flex: 62 },
-  depositorCount: { flex: 57 },
+  clickCount: { flex: 46 },
+  signupCount: { flex: 60 },
+  depositorCount: { flex: 70 },
   firstTradeCount: { flex: 52 },
-  earnings: { flex: 75, justifyContent: 'flex-end' },
+  earnings: { flex: 66, justifyContent: 'flex-end' },
 });
 
 const styles = StyleSheet.create({

@@ -40,7 +40,7 @@ export const performance = {
   kpis: {
     deposits: 'Deposits',
     volume: 'Volume',
-    comparison: 'Changes are against {{range}}. Tap a figure for details.',
+    comparison: 'Change vs {{range}} · Tap for details',
     previous: '{{value}} in {{range}}',
     definitions: {
       activeClients:
@@ -76,7 +76,7 @@ export const performance = {
     columns: {
       clickCount: 'Clicks',
       signupCount: 'Sign-ups',
-      depositorCount: 'Deposit',
+      depositorCount: 'Deposited',
       firstTradeCount: 'Traded',
       earnings: 'Earned',
     },
