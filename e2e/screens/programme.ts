@@ -10,6 +10,7 @@ import {
   refreshUntil,
   SCHEDULE_TURNOVER_SQL,
 } from '../support/programme';
+import { expect } from '../support/test';
 import type { Scenario } from './scenario';
 
 const SERVER_URL = `http://localhost:${testEnvironment.API_PORT}`;
@@ -67,9 +68,10 @@ const planScenarios: Scenario[] = [
     open: async app => {
       await openPlanSheet(app);
       await app.injectFault({ kind: '422', path: '/plan-switch' });
+      // A click during the slide-in would scroll the sheet's container to reach the button.
+      await expect(app.getButton(/^Keep/)).toBeInViewport({ ratio: 1 });
       await app.tap(/^Switch from/);
       await app.getByRole('alert').waitFor();
-      await app.getButton(/^Keep/).hover();
     },
   },
   {
