@@ -45,6 +45,8 @@ class BaseAdmin(ModelAdmin):
         return super().formfield_for_choice_field(db_field, request, **kwargs)
 
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        if isinstance(db_field, models.URLField):
+            kwargs["assume_scheme"] = "https"
         field: Any = super().formfield_for_dbfield(db_field, request, **kwargs)
         if isinstance(field, forms.Field) and type(db_field) in LIMITS_BY_FIELD_CLASS:
             minimum, maximum = LIMITS_BY_FIELD_CLASS[type(db_field)]
