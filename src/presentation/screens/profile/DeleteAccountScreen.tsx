@@ -35,33 +35,29 @@ export const DeleteAccountScreen: FC = () => {
     return <ReauthenticationStep {...reauthentication} message={t('profile.deletion.reason')} />;
   }
   return (
-    <Screen
-      header={<StackHeader title={t('profile.deletion.title')} />}
-      footer={
-        query.data && (
-          <>
-            <Checkbox
-              label={t('profile.deletion.confirmation')}
-              isChecked={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-            <SubmitButton
-              control={form.control}
-              variant="danger"
-              icon="trash-2"
-              label={t('profile.deletion.submit')}
-              // A cached summary could omit a payout that is now pending.
-              disabled={query.isFetching || query.error !== undefined}
-              onPress={submit}
-            />
-          </>
-        )
-      }
-    >
+    <Screen header={<StackHeader title={t('profile.deletion.title')} />}>
       <ScreenScrollView queries={[query]}>
         <QueryView query={query} skeleton={<RowsSkeleton count={5} />}>
-          {summary => <DeletionConsequences summary={summary} />}
+          {summary => (
+            <>
+              <DeletionConsequences summary={summary} />
+              <Checkbox
+                label={t('profile.deletion.confirmation')}
+                isChecked={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+              <SubmitButton
+                control={form.control}
+                variant="danger"
+                icon="trash-2"
+                label={t('profile.deletion.submit')}
+                // A cached summary could omit a payout that is now pending.
+                disabled={query.isFetching || query.error !== undefined}
+                onPress={submit}
+              />
+            </>
+          )}
         </QueryView>
       </ScreenScrollView>
     </Screen>
