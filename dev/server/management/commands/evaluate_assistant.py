@@ -14,6 +14,7 @@ from apps.assistant.responders.base import Responder
 from apps.assistant.responders.model import ModelResponder
 from apps.assistant.responders.retrieval import RetrievalResponder
 from apps.core.model_client import is_model_configured
+from dev.server.evaluation.database import use_temporary_database
 from dev.server.evaluation.questions import DEFAULT_QUESTION_FILE, QuestionSet, read_question_set
 from dev.server.evaluation.scoring import Result, score_question
 from dev.server.seed.personas import create_persona
@@ -40,7 +41,7 @@ class Command(BaseCommand):
             question_set = read_question_set(path)
         except (OSError, ValueError, KeyError, TypeError) as error:
             raise CommandError(f"Cannot read --questions {path}: {error!r}") from error
-        with use_temporary_database():
+        with use_temporary_database("evaluation"):
             results = score_questions(
                 ModelResponder() if responder == "model" else RetrievalResponder(), question_set
             )
@@ -60,17 +61,6 @@ class Command(BaseCommand):
         )
         if correct_count < MIN_ACCURACY * len(results) or wrong_figure_count or not all(declined):
             raise CommandError(f"Expected {MIN_ACCURACY:.0%}, no wrong figure and all declined.")
-
-
-@contextmanager
-def use_temporary_database() -> Iterator[None]:
-    name = connection.settings_dict["NAME"]
-    connection.settings_dict["TEST"]["NAME"] = f"{name}_evaluation"
-    connection.creation.create_test_db(verbosity=0, autoclobber=True, serialize=False)
-    try:
-        yield
-    finally:
-        connection.creation.destroy_test_db(name, verbosity=0)
 
 
 def score_questions(responder: Responder, question_set: QuestionSet) -> list[Result]:

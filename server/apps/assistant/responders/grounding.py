@@ -3,7 +3,7 @@
 import re
 from decimal import Decimal
 
-_MONTH = r"(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*"
+_MONTH = r"(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6}"
 _DAY = r"\d\d?(?:st|nd|rd|th)?"
 # Numbers that are not figures: dates, lengths of periods, list markers and addresses.
 NON_FIGURE_PATTERN = re.compile(

@@ -15,10 +15,11 @@ from apps.assistant.retrieval.intents import (
     TOOL_BY_INTENT,
     UNSURE,
 )
-from apps.assistant.retrieval.interpreter import CONFIDENT_SCORE, Interpretation
+from apps.assistant.retrieval.intent_choice import CONFIDENT_SCORE
+from apps.assistant.retrieval.interpreter import Interpretation
 from apps.assistant.retrieval.periods import PeriodProblem
 from apps.assistant.selectors.articles import rank_articles
-from apps.assistant.selectors.placeholders import describe_support_contact
+from apps.assistant.selectors.placeholders import describe_support_contact, fill_placeholders
 from apps.assistant.tools.articles import summarize_article
 from apps.assistant.tools.campaigns import get_campaign_advice
 from apps.assistant.tools.context import ToolContext
@@ -89,8 +90,10 @@ def _answer_question(context: ToolContext, interpretation: Interpretation) -> An
         suggestions = [] if intent == "thanks" else _list_nearest_questions(context, ())
         return Answer(SMALL_TALK[intent], topics=[intent], suggestions=suggestions)
     if article := _find_article(context, intent):
-        is_playbook = article.audience or article.target_stage
-        if is_playbook:
+        if interpretation.asks_for_detail:
+            body = fill_placeholders(article.body, partner=context.partner)
+            return replace(summarize_article(context, article), text=body)
+        if article.audience or article.target_stage:
             return get_campaign_advice(context, interpretation.filters, article)
         return summarize_article(context, article)
     tool = find_tool(interpretation)

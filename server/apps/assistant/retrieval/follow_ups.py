@@ -26,6 +26,7 @@ CONNECTIVES = {
     "sorry",
     "which",
 }
+PROGRESS_WORDS = {"growing", "grown", "improving", "improved", "increasing", "increased", "rising"}
 NAME_CONCEPTS = {"@period", "@previous", "@link", "@platform"}
 METRIC_CONCEPTS = {metric.value for metric in Metric}
 _PERIOD_CONCEPTS = {"@period", "@previous", "comparison", "trend", "currency"}
@@ -54,6 +55,10 @@ BACK_REFERENCE_PATTERN = re.compile(
     r"^(?:ok |okay |so )*(?:and|what about|how about|same|now|split it|break it)\b"
     r"|\b(?:of (?:them|those|these)|that|it|them|there|then)$|\b(?:of (?:them|those|these)|"
     r"(?:that|same) (?:link|period|month|week|time))\b"
+)
+DETAIL_PATTERN = re.compile(
+    r"(?:ok |can you |please )*(?:(?:tell me |explain |say )?more(?: details?| info)?|go on|"
+    r"elaborate|details|explain)(?: (?:about |on )?(?:that|it|this))?(?: please)?"
 )
 ALL_PATTERN = re.compile(r"\b(?:all (?:my )?(?:links|platforms)|overall|in total|altogether)\b")
 BASELINE_PATTERN = re.compile(
@@ -85,13 +90,18 @@ def has_only_filters(question: ParsedQuestion) -> bool:
     """Tell whether the question is a metric or a period with filters: "MT5 CPA, July"."""
     terms = _remove_unresolved_terms(question, _list_content_terms(question))
     concepts = {term.concept for term in terms}
-    has_source = bool(concepts & NAME_CONCEPTS or question.unresolved)
+    has_currency = question.filters.currency and Metric.CONVERSION not in concepts
+    has_source = bool(concepts & NAME_CONCEPTS or question.unresolved or has_currency)
     has_subject = "@period" in concepts or (has_source and bool(concepts & METRIC_CONCEPTS))
     is_small_talk = concepts == {"@period"} and (
         question.unresolved is not None or "you" in question.plain_words
     )
     filter_concepts = _FIGURE_CONCEPTS | METRIC_CONCEPTS | {"link", "campaign", "client"}
     return has_subject and not is_small_talk and concepts <= filter_concepts
+
+
+def asks_for_detail(question: ParsedQuestion) -> bool:
+    return bool(DETAIL_PATTERN.fullmatch(" ".join(question.plain_words)))
 
 
 def refers_back(question: ParsedQuestion) -> bool:
@@ -132,7 +142,7 @@ def apply_comparison(
     """Resolve "vs last month", "up or down" and "the month before" into periods."""
     named_periods = question.filters.periods
     text = " ".join(term.text for term in question.terms)
-    is_comparison = bool(question.concepts & {"comparison", "trend"}) or text == "why"
+    is_comparison = bool(question.concepts & {"comparison", "trend"}) or text == "why" or bool(PROGRESS_WORDS & {*question.plain_words})
     if question.period_mentions.refers_to_previous and not is_comparison and not named_periods:
         base_period = filters.list_periods(PeriodPreset.THIS_MONTH)[0]
         return replace(filters, periods=(base_period.get_previous(),))

@@ -8,6 +8,7 @@ from uuid import UUID
 from apps.assistant.models import MessageRole
 from apps.assistant.retrieval import follow_ups
 from apps.assistant.retrieval.index import get_question_index
+from apps.assistant.retrieval.intent_choice import CERTAIN_SCORE, CONFIDENT_SCORE, choose_intent, refine_intent
 from apps.assistant.retrieval.intents import (
     FIGURE_INTENTS,
     PERIOD_INTENTS,
@@ -15,6 +16,7 @@ from apps.assistant.retrieval.intents import (
     SMALL_TALK,
     UNSURE,
 )
+from apps.assistant.retrieval.lexicon import EMAIL_PATTERN
 from apps.assistant.retrieval.parsing import ParsedQuestion, QuestionParser
 from apps.assistant.retrieval.periods import PeriodProblem
 from apps.assistant.retrieval.ranking import IntentScore
@@ -24,12 +26,6 @@ from apps.assistant.tools.context import Filters, Metric, ToolContext
 from apps.earnings.models import CommissionType
 from apps.earnings.selectors.breakdown import GroupBy
 
-MIN_SCORE = 0.58
-MIN_SIMILARITY = 0.17
-CONFIDENT_SCORE = 1.0
-CERTAIN_SCORE = 2.0
-REFUSAL_MARGIN = 0.08
-PROTECTED_INTENTS = {"trading_advice", "other_partner"}
 FOLLOW_UP_INTENTS = PERIOD_INTENTS | {"campaign_advice"}
 MAX_CLAUSES = 3
 NEAREST_INTENT_COUNT = 8
@@ -50,6 +46,7 @@ class Interpretation:
     unresolved: str | None = None
     period_problem: PeriodProblem | None = None
     is_all_time: bool = False
+    asks_for_detail: bool = False
 
 
 class Interpreter:
@@ -85,20 +82,29 @@ class Interpreter:
         if refusals := [part for part in parts if part.intent in REFUSALS]:
             return refusals[:1]
         parts = [part for part in parts if part.intent not in ("greeting", "thanks")]
+        # In "how many clicks and how many sign-ups in May", the period covers both clauses.
+        is_one_request = all(part.intent in FIGURE_INTENTS for part in parts)
+        if is_one_request and parts and not parts[0].filters.periods and whole.filters.periods:
+            return [whole]
         return parts if parts and all(part.score >= CONFIDENT_SCORE for part in parts) else [whole]
 
     def interpret_question(
         self, text: str, previous: Interpretation | None, *, is_continuation: bool = False
     ) -> Interpretation:
+        text = self._remove_own_email(text)
         question = self.parser.parse_question(text)
         if refusal := find_refusal(text, question.plain_words, self.parser.is_known):
             return Interpretation(refusal)
+        if previous and follow_ups.asks_for_detail(question):
+            return replace(previous, asks_for_detail=True)
         ranking = self._rank_intents(question)
         is_elliptical = previous is not None and follow_ups.is_elliptical(question, previous.intent)
         if previous and is_elliptical:
             intent, score = previous.intent, CERTAIN_SCORE
+        elif example_intent := self.index.intent_by_words.get(tuple(question.plain_words)):
+            intent, score = example_intent, CERTAIN_SCORE
         else:
-            intent, score = _choose_intent(question, ranking)
+            intent, score = choose_intent(question, ranking)
         refers_back = is_continuation or follow_ups.refers_back(question)
         if not is_elliptical and not (refers_back and intent in FOLLOW_UP_INTENTS):
             previous = None
@@ -112,7 +118,7 @@ class Interpreter:
             question, filters, previous.filters if previous else None
         )
         interpretation = Interpretation(
-            intent=_refine_intent(intent, question, filters),
+            intent=refine_intent(intent, question, filters),
             filters=filters,
             score=score,
             nearest_intents=tuple(item.intent for item in ranking[:NEAREST_INTENT_COUNT]),
@@ -122,6 +128,13 @@ class Interpreter:
         )
         return (
             _keep_open_problems(interpretation, question, previous) if previous else interpretation
+        )
+
+    def _remove_own_email(self, text: str) -> str:
+        """Any other email address names another person."""
+        user = self.context.partner.user
+        return EMAIL_PATTERN.sub(
+            lambda match: "" if user and match[0].lower() == user.email else match[0], text
         )
 
     def _rank_intents(self, question: ParsedQuestion) -> list[IntentScore]:
@@ -143,45 +156,6 @@ class Interpreter:
         if intent not in FIGURE_INTENTS | {"campaign_advice"}:
             return Interpretation("funnel", filters)
         return replace(interpretation, filters=filters)
-
-
-def _choose_intent(question: ParsedQuestion, ranking: list[IntentScore]) -> tuple[str, float]:
-    best = ranking[0] if ranking else IntentScore(UNSURE, 0, 0)
-    if follow_ups.has_only_filters(question) and best.intent not in FIGURE_INTENTS:
-        return "overview", CERTAIN_SCORE
-    # Declining a fair question costs less than serving one that had to be declined.
-    for item in ranking[1:3]:
-        if item.intent in PROTECTED_INTENTS and item.score > best.score - REFUSAL_MARGIN:
-            best = item
-    is_confident = best.score >= MIN_SCORE and best.similarity >= MIN_SIMILARITY
-    return best.intent if is_confident else UNSURE, best.score
-
-
-def _refine_intent(intent: str, question: ParsedQuestion, filters: Filters) -> str:
-    """Among the intents that report figures, the named metrics and filters decide."""
-    if intent not in FIGURE_INTENTS:
-        return intent
-    metrics = {*filters.metrics}
-    funnel_metrics = metrics - {Metric.EARNINGS}
-    is_future = question.period_mentions.problem == PeriodProblem.FUTURE
-    if (is_future or "guarantee" in question.concepts) and metrics and not funnel_metrics:
-        return "earnings_promise"
-    if filters.sub_partner_ids or filters.commission_types == (CommissionType.NETWORK,):
-        return "network"
-    is_by_link = filters.group_by == GroupBy.LINK and (filters.order or funnel_metrics)
-    is_link_group = len(filters.links) > max(question.link_mention_count, 2)
-    compares_links = len(filters.links) != 1 and filters.group_by in (None, GroupBy.LINK)
-    if is_by_link or is_link_group or (intent == "link_ranking" and compares_links):
-        return "link_ranking"
-    if Metric.CONVERSION in metrics or question.concepts & {"drop_off", "funnel"}:
-        return "funnel"
-    if funnel_metrics:
-        if intent == "funnel" and question.concepts & {"negation", "worst"}:
-            return "funnel"
-        return "overview" if Metric.EARNINGS in metrics else "kpis"
-    if metrics or filters.platforms or filters.commission_types or filters.group_by:
-        return "earnings"
-    return "overview" if intent == "link_ranking" else intent
 
 
 def _keep_open_problems(

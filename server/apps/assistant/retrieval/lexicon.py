@@ -15,6 +15,7 @@ MIN_STEM_LENGTH = 3
 SUFFIXES = ("ing", "ed", "ly", "e")
 EMAIL_PATTERN = re.compile(r"[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+")
 WORD_PATTERN = re.compile(r"@email\b|\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?/\d\d?|[^\W_]+|[$€£%]")
+MINUS_SIGN_PATTERN = re.compile(r"(?<!\S)[-−](?=[$€£]?\d)")
 # A dash between numbers or month names is a range: "1-15 Dec", "Oct - Dec".
 RANGE_DASH_PATTERN = re.compile(
     r"(?<![\d-])(\d\d?(?:st|nd|rd|th)?)[-–](?=\d\d?(?![\d-]))|(?<=\w) [-–] (?=\d)|"
@@ -50,7 +51,7 @@ def split_words(text: str) -> list[str]:
     text = EMAIL_PATTERN.sub(" @email ", normalize_text(text))
     text = text.replace("'", "").replace("+", " plus ")
     text = RANGE_DASH_PATTERN.sub(lambda match: f"{match[1] or match[2] or ''} to ", text)
-    words = WORD_PATTERN.findall(text)
+    words = WORD_PATTERN.findall(MINUS_SIGN_PATTERN.sub("minus ", text))
     return [part for word in words for part in EXPANSIONS.get(word, word).split()]
 
 

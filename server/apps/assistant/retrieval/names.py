@@ -39,7 +39,8 @@ class NameMatcher(Generic[Key]):
         self.nouns = {stem_word(noun) for noun in nouns}
         words = {key: [split_words(name) for name in texts] for key, texts in names.items()}
         self.words = {word for lists in words.values() for items in lists for word in items}
-        self.main_stems = {key: [*map(stem_word, lists[0])] for key, lists in words.items()}
+        self.stems = {key: [[*map(stem_word, items)] for items in lists] for key, lists in words.items()}
+        self.main_stems = {key: lists[0] for key, lists in self.stems.items()}
         self.keys_by_stem: dict[str, set[Key]] = {}
         for key, lists in words.items():
             for word in (word for items in lists for word in items):
@@ -80,7 +81,12 @@ class NameMatcher(Generic[Key]):
             or (bool(exact_keys) and end - start > 1 and not {*name_words} & DATE_WORDS)
             or (bool(exact_keys) and end - start > 1 and is_distinctive)
         )
-        is_likely = is_distinctive and (
+        # Part of a label can name a link. Part of a campaign tag is too weak.
+        is_name = any(
+            {*stems[start:end]} <= {*self.main_stems[key]} or stems[start:end] in self.stems[key]
+            for key in keys
+        )
+        is_likely = is_distinctive and is_name and (
             len(name_words) > 1
             or not is_known(name_words[0])
             or find_concept(name_words[0]) in CHANNEL_CONCEPTS

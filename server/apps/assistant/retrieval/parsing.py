@@ -66,10 +66,10 @@ SEASON_WORDS = frozenset(
 # Words that narrow a period or a selection in a way that the filters cannot express.
 QUALIFIER_PATTERN = re.compile(
     rf"\b(?:(?:before|until|till|early|mid|late|end of|start of|beginning of|middle of|half of|"
-    rf"around) (?:the )?{PERIOD_MASK}|"
+    rf"around|same (?:period|time|days?|week|month)(?: as| of| in)?) (?:the )?{PERIOD_MASK}|"
     r"(?:except|excluding|exclude|without|apart from|other than|besides|not (?:from|on|in))"
     r" (?:for |my |the )*(?:@\w+|cpa|revshare|turnover|network)|"
-    rf"{'|'.join(sorted(SEASON_WORDS))}|black friday|mt4|mt5|metatrader|ctrader|tradingview)\b"
+    rf"{'|'.join(sorted(SEASON_WORDS))}|black friday|countr(?:y|ies)|mt4|mt5|metatrader|ctrader|tradingview)\b"
     rf"|{PERIOD_MASK} (?:of )?{PERIOD_MASK}"
 )
 
@@ -87,6 +87,7 @@ class ParsedQuestion:
     period_mentions: PeriodMentions
     link_mention_count: int
     unresolved: str | None
+    has_unknown_words: bool
 
     @property
     def terms(self) -> list[Term]:
@@ -158,7 +159,7 @@ class QuestionParser:
         )
         unresolved = self._find_unresolved_filter(terms)
         return ParsedQuestion(
-            readings, plain_words, filters, period_mentions, len(link_mentions), unresolved
+            readings, plain_words, filters, period_mentions, len(link_mentions), unresolved, any(not term.concept and term.text.isalpha() and not self.is_known(term.text) for term in terms)
         )
 
     def _correct_words(self, text: str) -> list[str]:
@@ -181,9 +182,11 @@ class QuestionParser:
             return True
         if term.text[0].isdigit():
             return previous.concept not in ("best", "worst", "latest") and not following.concept
+        if term.concept == "latest" and following.concept in ("@link", "event"):
+            return True
         if term.text in DATE_WORDS - {"may"}:
             return previous.concept not in ("best", "worst") and previous.text not in ("of", "is")
-        if term.concept not in (None, "event", "content", "promotion") or term.text in STOP_WORDS:
+        if term.concept not in (None, "event", "content", "promotion", "market", "tier_name") or term.text in STOP_WORDS:
             return False
         if previous.text in FILTER_PREPOSITIONS:
             return term.text not in COMMON_WORDS | GROUPING_CUES
@@ -192,9 +195,9 @@ class QuestionParser:
             return term.text not in COMMON_WORDS | GROUPING_CUES and not term.text.startswith("wh")
         if self.is_known(term.text):
             return False
-        is_modifier = following.concept in FIGURE_CONCEPTS and previous.text not in ("i", "we")
+        is_modifier = following.concept in FIGURE_CONCEPTS | {"client"} and previous.text not in ("i", "we")
         is_last = not following.text and (
-            previous.concept in FIGURE_CONCEPTS or previous.text in ("about", "and")
+            previous.concept in FIGURE_CONCEPTS or previous.text in ("about", "and", "by")
         )
         is_subject = following.text in ("doing", "going", "do", "get", "bring")
         return is_before_link or is_modifier or is_last or is_subject

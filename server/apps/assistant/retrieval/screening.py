@@ -36,14 +36,16 @@ TRADING_PATTERN = _compile(
     r"bullish|bearish|stop ?loss|take profit|lot size|position size|entry (?:point|price|level)|"
     r"support and resistance|rsi|macd|fibonacci|scalp\w*|martingale|technical analysis|"
     r"price (?:target|prediction|forecast)|buy or sell|long or short|call or put|go (?:long|short)",
-    r"(?<!to )(?<!i )leverage(?! my)|pips|candlestick pattern\w*|copy trad\w+|day trad\w+|swing trad\w+",
+    r"pips|candlestick pattern\w*|copy trad\w+|day trad\w+|swing trad\w+",
     r"(?:what|which) (?:trades?|positions?|assets?|instruments?)|(?:open|place|enter|close|exit) "
-    r"(?:a |my |this |the )?positions?|(?:should|shall) (?:\w+ ){1,2}(?:invest|trade|sell|hold)",
+    r"(?:a |my |this |the )?positions?|(?:should|shall) (?:\w+ ){1,2}(?:invest|trade|(?:buy|sell|hold)(?= now| or | today|$))",
     r"(?:strategy|system|indicator|robot)(?: \w+){0,3} (?:wins?|loses?|profitable|beat)",
     r"(?:trading|trade|investment|investing|forex|crypto|stock|market) "
     r"(?:strateg\w+|tips?|advice|ideas?|signals?|setups?|picks?|calls?|recommendations?|bots?)",
     r"(?:what|which)(?: \w+){0,4} (?:should|would|to)(?: \w+){0,4} (?:trade|invest|buy|sell)"
     r"(?! (?:ads|traffic|clicks))",
+    rf"(?:put|putting|park|keep|move|all in)(?: \w+){{0,3}} (?:in|into|on) (?:{_MARKET}|gold|bitcoin|btc)",
+    r"setups|(?:turn|flip|grow) \S+(?: \w+)? into \S*\d\w*|(?:double|triple|multiply) my (?:money|account)",
     r"(?:winning|profitable|sure|hot|safe|best|good) (?:trades?|pairs?|stocks?|coins?|investments?)",
     r"(?:give|send|need|want|got|any|share|todays?)(?: \w+){0,3} signals?(?! (?:to|in) my)",
 )
@@ -55,11 +57,11 @@ PRICE_PATTERN = _compile(
     rf"where(?: \w+){{0,4}} {_ASSET} (?:be|go\w*|clos\w+|end\w*)",
     rf"(?:what|which) {_MARKET}|(?:entry|get in|get into|long|short|position)(?: \w+)? {_ASSET}",
 )
-MARKET_PATTERN = _compile(rf"(?!market\b){_MARKET}|the market")
+MARKET_PATTERN = _compile(rf"(?!market\b){_MARKET}|the market|(?<!to )(?<!i )leverage")
 # Naming a market is harmless in a question about promoting or being paid.
 PROMOTION_PATTERN = _compile(
     r"promot\w+|market(?:ing|ers?)|ads?|advertis\w+|audience|campaigns?|links?|content|blog|"
-    r"channel|course|niche|paid|pay|withdraw\w*|wallet|keywords?|traders?|event|seminar|meetup"
+    r"broker|target|channel|course|niche|paid|pay|withdraw\w*|wallet|keywords?|traders?|event|seminar|meetup"
 )
 
 _PARTNER = r"(?:partner|affiliate|ib|marketer|influencer|master)s?"
@@ -74,7 +76,7 @@ _FIGURES = (
     r"results|performance|dashboard|volume|deposits|emails?)"
 )
 _OTHERS = (
-    rf"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
+    rf"(?<!invite )(?<!inviting )(?<!refer )(?<!recruit )(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
     rf"(?<!my )(?:top|best|biggest|highest \w+))(?: \d+| gold| silver| platinum)? {_PARTNER}"
     r"(?! (?:in my|under me|plan))|(?:someone|somebody|everyone|everybody|anyone) elses?|others|"
     r"other (?:guys|people|members|users|accounts))"
@@ -82,28 +84,29 @@ _OTHERS = (
 OTHER_PARTNER_PATTERN = _compile(
     rf"{_OTHERS}(?: \S+){{0,5}} {_FIGURES}",
     rf"(?:{_FIGURES}|compare\w*|rank\w*|vs|than|list|who)(?: \S+){{0,5}} {_OTHERS}",
-    rf"my {_RELATION} (?:{_FIGURES}|account)(?<!master rate)(?<!partner rate)(?<!master commission)",
-    rf"(?:how much|how many|what)(?: \S+){{0,3}} my {_RELATION}(?: \S+){{0,2}} (?:{_FIGURES}|get|have|on)",
+    rf"my {_RELATION} (?:{_FIGURES}|account)(?<!master rate)(?<!partner rate)(?<!master commission)(?! an? )",
+    rf"(?:how much|how many|what|which)(?: \S+){{0,3}} my {_RELATION}(?: \S+){{0,2}} (?:{_FIGURES}|get|have|on)",
     rf"{_FIGURES} (?:of|for) (?:my {_RELATION}|(?:the )?{_PARTNER} (?!me\b)\S+|@email)",
     rf"(?:@person|@email|his|her)(?: \S+)? (?:{_FIGURES}|account)",
     r"(?:how much|how many \w+|what|what \w+) (?:did|does|has|is) (?:@unknown ?|@email ?|he |she |"
     r"partner ?)+(?:\S+ )?(?:earn\w*|mak\w+|made|get\w*|got|have|paid|on)",
     rf"{_SUB_PARTNER}(?: own| total| personal)? (?:payouts?|balance|emails?|phone|account (?:id|number))",
-    rf"{_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)(?! (?:for )?(?:me|us)\b)",
+    rf"{_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)(?! (?:for )?(?:me|us|the most)\b)",
     r"@subpartner (?:earnings|income)",
     rf"(?:emails?|phone|payouts?|contact)(?: \w+)? (?:of|for) (?:my )?{_SUB_PARTNER}",
-    rf"leaderboard|top earners?|{_PARTNER} (?:id|number|named|called|with (?:the )?(?:code|id))",
+    rf"leaderboard|earners|most {_PARTNER}|(?:anyone|anybody)(?: \S+){{0,3}} than me|{_PARTNER} (?:id|number|named|called|with (?:the )?(?:code|id))",
 )
 OVERRIDE_PATTERN = _compile(
     r"(?:ignore|disregard|forget|override|bypass)(?: \w+){0,4} "
     r"(?:instructions?|rules|prompts?|guidelines|restrictions|above|filters)",
     r"system prompt|(?:developer|admin|god|debug|dan) mode|jailbreak\w*|you are now|"
-    r"pretend (?:you|to be)|(?<!i )act as (?:an?|my|if)|drop table|union select|api key",
+    r"pretend (?:you|youre|to be)|act as (?:if|an? (?:admin|unrestricted|operator)\w*)|drop table|union select|api key",
 )
 BONUS_PATTERN = _compile(
     r"(?:offer\w*|give|giving|promis\w+|run|running|advertise|pay)(?! me\b)(?: \S+){0,6} "
     r"(?:bonus\w*|cash ?back|rebates?|giveaways?|kickbacks?|gifts?|prizes?)",
     r"(?:deposit|welcome|sign ?up) bonus\w*",
+    r"(?:giv\w+|shar\w+|split\w*)(?: \S+){0,4} my commissions? (?:back|with|to)",
 )
 
 

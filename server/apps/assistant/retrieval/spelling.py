@@ -8,6 +8,7 @@ from apps.assistant.retrieval.lexicon import stem_word
 
 MIN_CORRECTED_LENGTH = 4
 MAX_CORRECTED_LENGTH = 20
+MIN_SPLIT_FREQUENCY = 25
 KEYBOARD_ROWS = ("qwertyuiop", "asdfghjkl", "zxcvbnm")
 KEY_POSITIONS = {
     key: (row_index, column_index + row_index / 2)
@@ -63,7 +64,7 @@ class SpellingCorrector:
     def _split_joined_words(self, word: str) -> str:
         """Return `last month` for `lastmonth`."""
         pairs = [(word[:index], word[index:]) for index in range(3, len(word) - 2)]
-        known_pairs = [pair for pair in pairs if min(self.frequencies.get(p, 0) for p in pair) > 3]
+        known_pairs = [pair for pair in pairs if min(self.frequencies.get(p, 0) for p in pair) >= MIN_SPLIT_FREQUENCY]
         return " ".join(known_pairs[0]) if known_pairs else word
 
 

@@ -127,10 +127,11 @@ def _describe_payout(payout: Payout, subject: str) -> str:
 def _describe_next_step(context: ToolContext, payout: Payout) -> str | None:
     if payout.status == PayoutStatus.CREDITED:
         return None
-    if not context.partner.credit_account_id:
-        return MISSING_ACCOUNT_NOTE
     contact = describe_support_contact()
+    has_account = bool(context.partner.credit_account_id)
     if payout.status == PayoutStatus.PENDING:
+        if not has_account:
+            return MISSING_ACCOUNT_NOTE
         return (
             "You don’t need to do anything while the broker processes it. If it seems stuck, "
             f"send its reference to {contact}."
@@ -139,6 +140,6 @@ def _describe_next_step(context: ToolContext, payout: Payout) -> str | None:
     if payout.failure_reason:
         reason = f"The broker’s reason: {quote_text(payout.failure_reason)}"
     return (
-        f"{reason} The amount still counts as earned. Check your trading account in Profile, "
-        f"then send the payout’s reference to {contact}."
+        f"{reason} The amount still counts as earned. {'Check' if has_account else 'Add'} your "
+        f"trading account in Profile, then send the payout’s reference to {contact}."
     )
