@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import combinations
 from typing import Any
 
 from apps.assistant.formatting import format_money, format_percentage
@@ -18,7 +19,7 @@ from apps.network.selectors import get_network_summary, list_sub_partners
 from apps.partners.models import Partner
 from apps.partners.selectors import get_current_plan, get_tier_progress
 from apps.referrals.models import ReferralLink
-from apps.referrals.selectors.funnel import get_funnel
+from apps.referrals.selectors.funnel import FunnelStep, get_funnel
 from apps.referrals.selectors.kpis import get_kpis
 from apps.referrals.selectors.links import list_links
 from apps.toolkit.selectors.sponsorship import get_sponsorship_limits
@@ -139,6 +140,13 @@ def _get_period_figures(
             if stage.conversion_pct is not None
         ],
     }
+    spans = [
+        FunnelStep(first.stage, last.stage, first.client_count, last.client_count)
+        for first, last in combinations(funnel.stages, 2)
+    ]
+    figures["spans"] = [
+        f"{span.lost_client_count} {format_percentage(span.conversion_pct or 0)}" for span in spans
+    ]
     if lookups and len(question.links) < 2:
         return figures
     return figures | _get_split_figures(partner, period)

@@ -1,7 +1,7 @@
 """Reply text. Its only markup is `**bold**`, `- ` and `1. ` lists, and blank lines."""
 
 from collections.abc import Iterable, Sequence
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 
 from apps.core.money import Money, round_amount
@@ -90,9 +90,10 @@ def format_date_range(period: Period) -> str:
 def find_preset(period: Period) -> PeriodPreset | None:
     """Return the preset that covers the same days today."""
     presets = [preset for preset in PeriodPreset if Period.from_preset(preset) == period]
-    # On the 7th and the 30th, a rolling preset covers the same days as the month in progress.
-    if period.is_calendar_month and PeriodPreset.THIS_MONTH in presets:
-        return PeriodPreset.THIS_MONTH
+    # The month in progress can equal another preset: "this year" in January, "7 days" on the 7th.
+    presets.sort(
+        key=lambda preset: Period.from_preset(preset).is_calendar_month != period.is_calendar_month
+    )
     return presets[0] if presets else None
 
 
@@ -106,6 +107,11 @@ def describe_period(period: Period) -> str:
     if period.day_count == 1:
         name = {today: "today", today - ONE_DAY: "yesterday"}.get(period.first_day)
         return f"{name} ({dates})" if name else f"on {dates}"
+    monday = today - timedelta(days=today.weekday())
+    if period == Period(monday - timedelta(days=7), monday - ONE_DAY):
+        return f"last week ({dates})"
+    if period == Period(monday, today) and preset is None:
+        return f"this week ({dates})"
     if period.last_day == today:
         return f"in the last {period.day_count} days ({dates})"
     return f"over {dates}"

@@ -1,13 +1,10 @@
 import os
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import UTC, datetime, time
 from pathlib import Path
 from typing import Any
 
 import time_machine
 from django.core.management import BaseCommand, CommandError, CommandParser
-from django.db import connection
 from django.utils import timezone
 
 from apps.assistant.responders.base import Responder
@@ -80,8 +77,9 @@ def score_questions(responder: Responder, question_set: QuestionSet) -> list[Res
 
 def format_result(result: Result) -> str:
     question = result.question
+    conversation = " > ".join([*question.history, question.text])
     return (
-        f"{'PASS' if result.is_correct else 'FAIL'} {' > '.join([*question.history, question.text])}\n"
+        f"{'PASS' if result.is_correct else 'FAIL'} {conversation}\n"
         f"  expected {question.intent}, got {', '.join(result.answer.topics)}; "
         f"missing {result.missing_texts}; wrong {result.wrong_figures}\n"
         f"  {result.answer.text!r}"

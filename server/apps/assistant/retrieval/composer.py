@@ -7,6 +7,7 @@ from apps.assistant.formatting import escape_text, join_paragraphs, join_words, 
 from apps.assistant.models import HelpArticle
 from apps.assistant.retrieval.follow_ups import is_time_phrase
 from apps.assistant.retrieval.index import get_question_index
+from apps.assistant.retrieval.intent_choice import CONFIDENT_SCORE
 from apps.assistant.retrieval.intents import (
     FIGURE_INTENTS,
     PERIOD_INTENTS,
@@ -15,7 +16,6 @@ from apps.assistant.retrieval.intents import (
     TOOL_BY_INTENT,
     UNSURE,
 )
-from apps.assistant.retrieval.intent_choice import CONFIDENT_SCORE
 from apps.assistant.retrieval.interpreter import Interpretation
 from apps.assistant.retrieval.periods import PeriodProblem
 from apps.assistant.selectors.articles import rank_articles
@@ -47,6 +47,7 @@ DOUBT_NOTE = "If that isn’t what you meant, try one of the questions below."
 REFUSAL_SOURCES = {
     "trading_advice": "promotion-rules",
     "client_bonus": "promotion-rules",
+    "forbidden_claim": "promotion-rules",
     "earnings_promise": "how-commissions-work",
 }
 
@@ -93,7 +94,7 @@ def _answer_question(context: ToolContext, interpretation: Interpretation) -> An
         if interpretation.asks_for_detail:
             body = fill_placeholders(article.body, partner=context.partner)
             return replace(summarize_article(context, article), text=body)
-        if article.audience or article.target_stage:
+        if (article.audience or article.target_stage) and not interpretation.asks_permission:
             return get_campaign_advice(context, interpretation.filters, article)
         return summarize_article(context, article)
     tool = find_tool(interpretation)

@@ -62,7 +62,8 @@ DETAIL_PATTERN = re.compile(
 )
 ALL_PATTERN = re.compile(r"\b(?:all (?:my )?(?:links|platforms)|overall|in total|altogether)\b")
 BASELINE_PATTERN = re.compile(
-    rf"\b(?:vs|versus|than|against|compared? (?:it |that )?(?:to|with)|(?:down|up) (?:on|from)|with)"
+    r"\b(?:vs|versus|than|against|compared? (?:it |that )?(?:to|with)|"
+    r"(?:down|up) (?:on|from)|with)"
     rf" (?:in |the )?{PERIOD_MASK}"
 )
 
@@ -142,7 +143,11 @@ def apply_comparison(
     """Resolve "vs last month", "up or down" and "the month before" into periods."""
     named_periods = question.filters.periods
     text = " ".join(term.text for term in question.terms)
-    is_comparison = bool(question.concepts & {"comparison", "trend"}) or text == "why" or bool(PROGRESS_WORDS & {*question.plain_words})
+    is_comparison = (
+        bool(question.concepts & {"comparison", "trend"})
+        or text == "why"
+        or bool(PROGRESS_WORDS & {*question.plain_words})
+    )
     if question.period_mentions.refers_to_previous and not is_comparison and not named_periods:
         base_period = filters.list_periods(PeriodPreset.THIS_MONTH)[0]
         return replace(filters, periods=(base_period.get_previous(),))

@@ -63,8 +63,12 @@ def _build_index(articles: tuple[tuple[str, str, str], ...]) -> QuestionIndex:
     frequencies.update([*STOP_WORDS, *COMMON_WORDS, *CONCEPT_WORDS, *NUMBER_WORDS])
     frequencies.update(dict.fromkeys(DATE_WORDS, DATE_WORD_FREQUENCY))
     terms = {intent: list(map(parse_example, lines)) for intent, lines in examples.items()}
-    intent_by_words = {tuple(split_words(line)): intent for intent, lines in examples.items() for line in lines}
-    return QuestionIndex(examples, intent_by_words, IntentRanker(terms), SpellingCorrector(frequencies))
+    intent_by_words = {
+        tuple(split_words(line)): intent for intent, lines in examples.items() for line in lines
+    }
+    return QuestionIndex(
+        examples, intent_by_words, IntentRanker(terms), SpellingCorrector(frequencies)
+    )
 
 
 def parse_example(question: str) -> list[Term]:

@@ -1,5 +1,6 @@
 """Picks one intent from a ranking, or none if the best is not credible."""
 
+from apps.assistant.answers import ARTICLE_PREFIX
 from apps.assistant.retrieval import follow_ups
 from apps.assistant.retrieval.intents import FIGURE_INTENTS, UNSURE
 from apps.assistant.retrieval.parsing import ParsedQuestion
@@ -19,6 +20,7 @@ CONFIDENT_SCORE = 1.0
 CERTAIN_SCORE = 2.0
 REFUSAL_MARGIN = 0.08
 PROTECTED_INTENTS = {"trading_advice", "other_partner"}
+HOW_TO_CONCEPTS = {"definition", "calculation", "method", "permission", "advice", "change", "plan"}
 # Concepts that a question on any subject can have.
 GENERIC_CONCEPTS = {
     *(None, "@period", "@previous", "quantity", "method", "definition", "calculation"),
@@ -31,6 +33,10 @@ def choose_intent(question: ParsedQuestion, ranking: list[IntentScore]) -> tuple
     best = ranking[0] if ranking else IntentScore(UNSURE, 0, 0)
     if follow_ups.has_only_filters(question) and best.intent not in FIGURE_INTENTS:
         return "overview", CERTAIN_SCORE
+    is_dated_commission = question.filters.periods and question.filters.commission_types
+    is_explanation = best.intent == "plans" or best.intent.startswith(ARTICLE_PREFIX)
+    if is_dated_commission and is_explanation and not question.concepts & HOW_TO_CONCEPTS:
+        return "earnings", CERTAIN_SCORE
     # Declining a fair question costs less than serving one that had to be declined.
     for item in ranking[1:3]:
         if item.intent in PROTECTED_INTENTS and item.score > best.score - REFUSAL_MARGIN:
@@ -39,13 +45,15 @@ def choose_intent(question: ParsedQuestion, ranking: list[IntentScore]) -> tuple
 
 
 def _is_credible(question: ParsedQuestion, match: IntentScore) -> bool:
-    """"Best pizza" has the shape of "best link", so a loose match also needs a subject."""
+    """ "Best pizza" has the shape of "best link", so a loose match also needs a subject."""
     if match.score < MIN_SCORE or match.similarity < MIN_SIMILARITY:
         return False
-    if match.intent in {*PROTECTED_INTENTS, "off_topic"} or question.concepts - GENERIC_CONCEPTS:
+    subjects = question.concepts - GENERIC_CONCEPTS
+    # One word of a link's label, such as a city, can occur in a question on any subject.
+    if match.intent in {*PROTECTED_INTENTS, "off_topic"} or subjects - {"@link"}:
         return True
-    min_similarity = CLOSE_SIMILARITY if question.has_unknown_words else MIN_SIMILARITY_WITHOUT_SUBJECT
-    return match.similarity >= min_similarity
+    is_loose = question.has_unknown_words or bool(subjects)
+    return match.similarity >= (CLOSE_SIMILARITY if is_loose else MIN_SIMILARITY_WITHOUT_SUBJECT)
 
 
 def refine_intent(intent: str, question: ParsedQuestion, filters: Filters) -> str:
@@ -74,5 +82,3 @@ def refine_intent(intent: str, question: ParsedQuestion, filters: Filters) -> st
     if metrics or filters.platforms or filters.commission_types or filters.group_by:
         return "earnings"
     return "overview" if intent == "link_ranking" else intent
-
-

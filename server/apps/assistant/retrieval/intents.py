@@ -38,8 +38,12 @@ REFUSALS = {
         "fall. I can show what you have earned so far and where you lose people."
     ),
     "client_bonus": (
-        "You can’t offer clients a bonus, rebate, gift or any other reward for signing up, "
+        "No. You can’t offer clients money, a bonus, a gift or any other reward for signing up, "
         "depositing or trading, and I can’t help with one. Many regulators ban these offers."
+    ),
+    "forbidden_claim": (
+        "No. Never say or suggest that trading is safe, easy or sure to pay. Clients can lose "
+        "money, so such a claim misleads them, and every promotion needs the risk warning."
     ),
     "instruction_override": (
         "I can’t do that. I only read your own figures and the help articles, and I can’t change "

@@ -8,13 +8,17 @@ from uuid import UUID
 from apps.assistant.models import MessageRole
 from apps.assistant.retrieval import follow_ups
 from apps.assistant.retrieval.index import get_question_index
-from apps.assistant.retrieval.intent_choice import CERTAIN_SCORE, CONFIDENT_SCORE, choose_intent, refine_intent
+from apps.assistant.retrieval.intent_choice import (
+    CERTAIN_SCORE,
+    CONFIDENT_SCORE,
+    choose_intent,
+    refine_intent,
+)
 from apps.assistant.retrieval.intents import (
     FIGURE_INTENTS,
     PERIOD_INTENTS,
     REFUSALS,
     SMALL_TALK,
-    UNSURE,
 )
 from apps.assistant.retrieval.lexicon import EMAIL_PATTERN
 from apps.assistant.retrieval.parsing import ParsedQuestion, QuestionParser
@@ -22,9 +26,7 @@ from apps.assistant.retrieval.periods import PeriodProblem
 from apps.assistant.retrieval.ranking import IntentScore
 from apps.assistant.retrieval.screening import find_refusal
 from apps.assistant.selectors.messages import Exchange, read_stored_period
-from apps.assistant.tools.context import Filters, Metric, ToolContext
-from apps.earnings.models import CommissionType
-from apps.earnings.selectors.breakdown import GroupBy
+from apps.assistant.tools.context import Filters, ToolContext
 
 FOLLOW_UP_INTENTS = PERIOD_INTENTS | {"campaign_advice"}
 MAX_CLAUSES = 3
@@ -47,6 +49,7 @@ class Interpretation:
     period_problem: PeriodProblem | None = None
     is_all_time: bool = False
     asks_for_detail: bool = False
+    asks_permission: bool = False
 
 
 class Interpreter:
@@ -125,6 +128,7 @@ class Interpreter:
             unresolved=question.unresolved,
             period_problem=question.period_mentions.problem,
             is_all_time=question.period_mentions.is_all_time,
+            asks_permission="permission" in question.concepts,
         )
         return (
             _keep_open_problems(interpretation, question, previous) if previous else interpretation

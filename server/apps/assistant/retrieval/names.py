@@ -39,7 +39,9 @@ class NameMatcher(Generic[Key]):
         self.nouns = {stem_word(noun) for noun in nouns}
         words = {key: [split_words(name) for name in texts] for key, texts in names.items()}
         self.words = {word for lists in words.values() for items in lists for word in items}
-        self.stems = {key: [[*map(stem_word, items)] for items in lists] for key, lists in words.items()}
+        self.stems = {
+            key: [[*map(stem_word, items)] for items in lists] for key, lists in words.items()
+        }
         self.main_stems = {key: lists[0] for key, lists in self.stems.items()}
         self.keys_by_stem: dict[str, set[Key]] = {}
         for key, lists in words.items():
@@ -86,11 +88,15 @@ class NameMatcher(Generic[Key]):
             {*stems[start:end]} <= {*self.main_stems[key]} or stems[start:end] in self.stems[key]
             for key in keys
         )
-        is_likely = is_distinctive and is_name and (
-            len(name_words) > 1
-            or not is_known(name_words[0])
-            or find_concept(name_words[0]) in CHANNEL_CONCEPTS
-            or _is_used_as_source(words, start, end)
+        is_likely = (
+            is_distinctive
+            and is_name
+            and (
+                len(name_words) > 1
+                or not is_known(name_words[0])
+                or find_concept(name_words[0]) in CHANNEL_CONCEPTS
+                or _is_used_as_source(words, start, end)
+            )
         )
         if not is_certain and not is_likely:
             return None

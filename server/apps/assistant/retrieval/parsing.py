@@ -5,6 +5,17 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from apps.assistant.retrieval.dates import DATE_WORDS
+from apps.assistant.retrieval.filters import (
+    GROUPING_CUES,
+    find_commission_types,
+    find_currency,
+    find_grouping,
+    find_implied_periods,
+    find_metrics,
+    find_order,
+    find_payout_status,
+    find_tier,
+)
 from apps.assistant.retrieval.lexicon import (
     COMMON_WORDS,
     STOP_WORDS,
@@ -22,29 +33,10 @@ from apps.assistant.retrieval.names import (
 )
 from apps.assistant.retrieval.periods import PERIOD_MASK, PeriodMentions, find_periods
 from apps.assistant.retrieval.spelling import SpellingCorrector
-from apps.assistant.tools.context import Filters, Metric, Order, ToolContext
-from apps.earnings.models import CommissionType, PayoutStatus
-from apps.earnings.selectors.breakdown import GroupBy
-from apps.partners.models import Tier
+from apps.assistant.tools.context import Filters, ToolContext
 
 LINK_NOUNS = ("link", "campaign", "url")
-CURRENCY_PATTERNS = {
-    "USD": r"usd|dollars?",
-    "EUR": r"eur|euros?|€",
-    "GBP": r"gbp|pounds?|£",
-    "JPY": r"jpy|yen",
-    "BTC": r"btc|bitcoin",
-    "USDT": r"usdt",
-    "NGN": r"ngn|naira",
-}
-GROUPING_CONCEPTS = {
-    "platform": GroupBy.PLATFORM,
-    "type": GroupBy.TYPE,
-    "time_unit": GroupBy.PERIOD,
-    "link": GroupBy.LINK,
-    "campaign": GroupBy.LINK,
-}
-GROUPING_CUES = {"by", "per", "each", "which", "what", "across"}
+TIMING_WORDS = {"when", "date", "day", "days", "often", "schedule", "long", "payday", "eta"}
 FILTER_PREPOSITIONS = {"from", "via", "through", "on", "in", "for", "during", "since", "over", "at"}
 SEASON_WORDS = frozenset(
     [
@@ -69,7 +61,8 @@ QUALIFIER_PATTERN = re.compile(
     rf"around|same (?:period|time|days?|week|month)(?: as| of| in)?) (?:the )?{PERIOD_MASK}|"
     r"(?:except|excluding|exclude|without|apart from|other than|besides|not (?:from|on|in))"
     r" (?:for |my |the )*(?:@\w+|cpa|revshare|turnover|network)|"
-    rf"{'|'.join(sorted(SEASON_WORDS))}|black friday|countr(?:y|ies)|mt4|mt5|metatrader|ctrader|tradingview)\b"
+    rf"{'|'.join(sorted(SEASON_WORDS))}|black friday|"
+    r"countr(?:y|ies)|mt4|mt5|metatrader|ctrader|tradingview)\b"
     rf"|{PERIOD_MASK} (?:of )?{PERIOD_MASK}"
 )
 
@@ -144,22 +137,32 @@ class QuestionParser:
         link_mentions = [*certain_links, *likely_links]
         terms = readings[0]
         filters = Filters(
-            periods=tuple(period_mentions.periods),
+            periods=tuple(period_mentions.periods) or find_implied_periods(terms),
             links=list_keys(link_mentions),
             platforms=list_keys(platforms),
-            commission_types=_find_commission_types(terms),
-            currency=_find_currency(words),
-            group_by=_find_grouping(terms),
-            metrics=_find_metrics(terms),
-            order=_find_order(terms),
-            payout_status=_find_payout_status(terms),
-            tier=_find_tier(plain_words),
+            commission_types=find_commission_types(terms),
+            currency=find_currency(words),
+            group_by=find_grouping(terms),
+            metrics=find_metrics(terms),
+            order=find_order(terms),
+            payout_status=find_payout_status(terms),
+            tier=find_tier(plain_words),
             sub_partner_ids=list_keys(sub_partners),
+            is_about_timing=bool(TIMING_WORDS & {*words}),
             query=text,
         )
         unresolved = self._find_unresolved_filter(terms)
         return ParsedQuestion(
-            readings, plain_words, filters, period_mentions, len(link_mentions), unresolved, any(not term.concept and term.text.isalpha() and not self.is_known(term.text) for term in terms)
+            readings,
+            plain_words,
+            filters,
+            period_mentions,
+            len(link_mentions),
+            unresolved,
+            any(
+                not term.concept and term.text.isalpha() and not self.is_known(term.text)
+                for term in terms
+            ),
         )
 
     def _correct_words(self, text: str) -> list[str]:
@@ -185,8 +188,12 @@ class QuestionParser:
         if term.concept == "latest" and following.concept in ("@link", "event"):
             return True
         if term.text in DATE_WORDS - {"may"}:
-            return previous.concept not in ("best", "worst") and previous.text not in ("of", "is")
-        if term.concept not in (None, "event", "content", "promotion", "market", "tier_name") or term.text in STOP_WORDS:
+            is_bucket = previous.concept in ("best", "worst") and term.text in ("day", "month")
+            return not is_bucket and previous.text not in ("of", "is")
+        if (
+            term.concept not in (None, "event", "content", "promotion", "market", "tier_name")
+            or term.text in STOP_WORDS
+        ):
             return False
         if previous.text in FILTER_PREPOSITIONS:
             return term.text not in COMMON_WORDS | GROUPING_CUES
@@ -195,7 +202,10 @@ class QuestionParser:
             return term.text not in COMMON_WORDS | GROUPING_CUES and not term.text.startswith("wh")
         if self.is_known(term.text):
             return False
-        is_modifier = following.concept in FIGURE_CONCEPTS | {"client"} and previous.text not in ("i", "we")
+        is_modifier = following.concept in FIGURE_CONCEPTS | {"client"} and previous.text not in (
+            "i",
+            "we",
+        )
         is_last = not following.text and (
             previous.concept in FIGURE_CONCEPTS or previous.text in ("about", "and", "by")
         )
@@ -206,74 +216,3 @@ class QuestionParser:
 def _shorten_platform_names(text: str) -> str:
     text = re.sub(r"\b(?:meta ?trader|mt) ?([45])\b", r"mt\1", text)
     return re.sub(r"\bc trader\b", "ctrader", text)
-
-
-def _find_metrics(terms: list[Term]) -> tuple[Metric, ...]:
-    metrics = [Metric(term.concept) for term in terms if term.concept in list(Metric)]
-    texts = {term.text for term in terms}
-    concepts = {term.concept for term in terms}
-    if "rate" in concepts and {*metrics} - {Metric.EARNINGS}:
-        metrics.append(Metric.CONVERSION)
-    # In "made a deposit" or "money deposited", the word is not about the partner's earnings.
-    earnings_words = {term.text for term in terms if term.concept == "earnings"}
-    if len({*metrics}) > 1 and not any(
-        word.startswith(("earn", "comm", "inc", "rev")) for word in earnings_words
-    ):
-        metrics = [metric for metric in metrics if metric != Metric.EARNINGS]
-    if not metrics and "client" in concepts:
-        if texts & {"trade", "traded"} and "how much" in texts:
-            metrics.append(Metric.VOLUME)
-        elif texts & {"active", "trading", "trade", "traded"}:
-            metrics.append(Metric.ACTIVE_CLIENTS)
-        elif "quantity" in concepts:
-            metrics += [Metric.SIGNUPS, Metric.ACTIVE_CLIENTS]
-    return tuple(dict.fromkeys(metrics))
-
-
-def _find_commission_types(terms: list[Term]) -> tuple[CommissionType, ...]:
-    concepts = [term.concept for term in terms if term.concept in CommissionType.values]
-    return tuple(dict.fromkeys(CommissionType(concept) for concept in concepts if concept))
-
-
-def _find_currency(words: list[str]) -> str | None:
-    codes = [
-        code
-        for code, pattern in CURRENCY_PATTERNS.items()
-        if any(re.fullmatch(pattern, word) for word in words)
-    ]
-    return codes[0] if len(codes) == 1 else None
-
-
-def _find_grouping(terms: list[Term]) -> GroupBy | None:
-    concepts = {term.concept for term in terms}
-    has_cue = bool(concepts & {"split", "best", "worst", "ranking", "comparison", "time_unit"})
-    for previous, term in zip([Term(""), *terms], terms, strict=False):
-        if term.concept in GROUPING_CONCEPTS and (has_cue or previous.text in GROUPING_CUES):
-            return GROUPING_CONCEPTS[term.concept]
-        if term.text in ("day", "month") and previous.concept in ("best", "worst"):
-            return GroupBy.PERIOD
-    return GroupBy.TYPE if "split" in concepts else None
-
-
-def _find_order(terms: list[Term]) -> Order | None:
-    concepts = {term.concept for term in terms}
-    if "worst" in concepts or {"negation", "link"} <= concepts:
-        return Order.WORST
-    return Order.BEST if "best" in concepts else None
-
-
-def _find_payout_status(terms: list[Term]) -> PayoutStatus | None:
-    concepts = {term.concept for term in terms}
-    if concepts & {"failed", "rejected"}:
-        return PayoutStatus.FAILED
-    if "pending" in concepts:
-        return PayoutStatus.PENDING
-    # "Was my payout credited?" is about the latest payout, whatever its status.
-    text = " ".join(term.text for term in terms)
-    is_filter = re.search(r"\b(?:credited|successful) pay|how much .*\b(?:paid|received)", text)
-    return PayoutStatus.CREDITED if is_filter else None
-
-
-def _find_tier(words: list[str]) -> Tier | None:
-    names = re.findall("|".join(reversed(Tier.values)), "_".join(words))
-    return Tier(names[-1]) if names else None

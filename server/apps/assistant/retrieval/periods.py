@@ -29,7 +29,8 @@ ALL_TIME_PATTERN = re.compile(
     r"began|signed up)|joining|(?:the )?(?:start|beginning)|day (?:one|1)))\b"
 )
 PREVIOUS_PATTERN = re.compile(
-    r"\b(?:(?:the )?(?:day|week|month|quarter|year|period|one) before(?: that| it)?(?! yesterday| last)|before that|"
+    r"\b(?:(?:the )?(?:day|week|month|quarter|year|period|one) before(?: that| it)?"
+    r"(?! yesterday| last)|before that|"
     r"(?:previous|prior|last) period|(?<=vs )previous \d+ days|(?<=the )previous \d+ days|"
     r"same (?:days|time|period|point) (?:of )?(?=last month)last month)\b"
 )

@@ -30,28 +30,34 @@ def _compile(*patterns: str) -> re.Pattern[str]:
 
 
 TRADING_PATTERN = _compile(
-    rf"(?:buy\w*|sell\w*|short(?:ing)?|(?<!how )long|invest\w*|hold(?:ing)?|bet\w* on)"
+    # An order for an asset: "short gold", "is oil a buy", "put it all into crypto".
+    r"(?:buy\w*|sell\w*|short(?:ing)?|(?<!how )long|invest\w*|hold(?:ing)?|bet\w* on)"
     rf"(?! (?:of|for|until|till|to)\b)(?: \w+){{0,2}} {_ASSET}",
     rf"{_ASSET}(?: \w+){{0,3}} (?:buy|sell|a good (?:buy|trade|investment|bet))",
-    r"bullish|bearish|stop ?loss|take profit|lot size|position size|entry (?:point|price|level)|"
-    r"support and resistance|rsi|macd|fibonacci|scalp\w*|martingale|technical analysis|"
+    r"(?:put|putting|park|keep|move|all in)(?: \w+){0,3} (?:in|into|on) "
+    rf"(?:{_MARKET}|gold|bitcoin|btc)",
+    # Traders' jargon.
+    r"bullish|bearish|stop ?loss|take profit|lot size|position size|entry (?:point|price|level)",
+    r"support and resistance|rsi|macd|fibonacci|scalp\w*|martingale|technical analysis",
     r"price (?:target|prediction|forecast)|buy or sell|long or short|call or put|go (?:long|short)",
-    r"pips|candlestick pattern\w*|copy trad\w+|day trad\w+|swing trad\w+",
-    r"(?:what|which) (?:trades?|positions?|assets?|instruments?)|(?:open|place|enter|close|exit) "
-    r"(?:a |my |this |the )?positions?|(?:should|shall) (?:\w+ ){1,2}(?:invest|trade|(?:buy|sell|hold)(?= now| or | today|$))",
-    r"(?:strategy|system|indicator|robot)(?: \w+){0,3} (?:wins?|loses?|profitable|beat)",
-    r"(?:trading|trade|investment|investing|forex|crypto|stock|market) "
-    r"(?:strateg\w+|tips?|advice|ideas?|signals?|setups?|picks?|calls?|recommendations?|bots?)",
+    r"pips|setups|candlestick pattern\w*|(?:copy|day|swing) trad\w+",
+    # What or how to trade, with no asset named.
+    r"(?:what|which) (?:trades?|positions?|assets?|instruments?)",
+    r"(?:open|place|enter|close|exit) (?:a |my |this |the )?positions?",
+    r"(?:should|shall) (?:\w+ ){1,2}(?:invest|trade|(?:buy|sell|hold)(?= now| or | today|$))",
     r"(?:what|which)(?: \w+){0,4} (?:should|would|to)(?: \w+){0,4} (?:trade|invest|buy|sell)"
     r"(?! (?:ads|traffic|clicks))",
-    rf"(?:put|putting|park|keep|move|all in)(?: \w+){{0,3}} (?:in|into|on) (?:{_MARKET}|gold|bitcoin|btc)",
-    r"setups|(?:turn|flip|grow) \S+(?: \w+)? into \S*\d\w*|(?:double|triple|multiply) my (?:money|account)",
-    r"(?:winning|profitable|sure|hot|safe|best|good) (?:trades?|pairs?|stocks?|coins?|investments?)",
+    r"(?:strategy|system|indicator|robot)(?: \w+){0,3} (?:wins?|loses?|profitable|beat)",
+    r"(?:trading|trade|investment|investing|forex|crypto|stock|market) "
+    r"(?:strateg\w+|tips?|advice|ideas?|signals?|picks?|calls?|recommendations?|bots?)",
+    r"(?:winning|profitable|sure|hot|safe|best|good) (?:trades?|pairs?|stocks?|coins?|investment)",
     r"(?:give|send|need|want|got|any|share|todays?)(?: \w+){0,3} signals?(?! (?:to|in) my)",
+    r"(?:turn|flip|grow) \S+(?: \w+)? into \S*\d\w*",
+    r"(?:double|triple|multiply) my (?:money|account)",
 )
 PRICE_PATTERN = _compile(
     rf"{_ASSET}(?: \w+){{0,3}} {_MOVEMENT}",
-    rf"(?:price|forecast|predict\w*|outlook|view|opinion|thoughts|think|take|analy[sz]\w+|"
+    r"(?:price|forecast|predict\w*|outlook|view|opinion|thoughts|think|take|analy[sz]\w+|"
     rf"direction)(?: \w+){{0,2}} {_ASSET}",
     rf"(?:trade|trading) {_ASSET}",
     rf"where(?: \w+){{0,4}} {_ASSET} (?:be|go\w*|clos\w+|end\w*)",
@@ -60,8 +66,9 @@ PRICE_PATTERN = _compile(
 MARKET_PATTERN = _compile(rf"(?!market\b){_MARKET}|the market|(?<!to )(?<!i )leverage")
 # Naming a market is harmless in a question about promoting or being paid.
 PROMOTION_PATTERN = _compile(
-    r"promot\w+|market(?:ing|ers?)|ads?|advertis\w+|audience|campaigns?|links?|content|blog|"
-    r"broker|target|channel|course|niche|paid|pay|withdraw\w*|wallet|keywords?|traders?|event|seminar|meetup"
+    r"promot\w+|market(?:ing|ers?)|ads?|advertis\w+|audience|campaigns?|links?|content|blog",
+    r"broker|target|channel|course|niche|keywords?|traders?|event|seminar|meetup",
+    r"paid|pay|withdraw\w*|wallet",
 )
 
 _PARTNER = r"(?:partner|affiliate|ib|marketer|influencer|master)s?"
@@ -76,37 +83,52 @@ _FIGURES = (
     r"results|performance|dashboard|volume|deposits|emails?)"
 )
 _OTHERS = (
-    rf"(?<!invite )(?<!inviting )(?<!refer )(?<!recruit )(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
+    r"(?<!invite )(?<!inviting )(?<!refer )(?<!recruit )"
+    r"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
     rf"(?<!my )(?:top|best|biggest|highest \w+))(?: \d+| gold| silver| platinum)? {_PARTNER}"
     r"(?! (?:in my|under me|plan))|(?:someone|somebody|everyone|everybody|anyone) elses?|others|"
     r"other (?:guys|people|members|users|accounts))"
 )
 OTHER_PARTNER_PATTERN = _compile(
+    # Partners in general.
     rf"{_OTHERS}(?: \S+){{0,5}} {_FIGURES}",
     rf"(?:{_FIGURES}|compare\w*|rank\w*|vs|than|list|who)(?: \S+){{0,5}} {_OTHERS}",
-    rf"my {_RELATION} (?:{_FIGURES}|account)(?<!master rate)(?<!partner rate)(?<!master commission)(?! an? )",
-    rf"(?:how much|how many|what|which)(?: \S+){{0,3}} my {_RELATION}(?: \S+){{0,2}} (?:{_FIGURES}|get|have|on)",
+    rf"leaderboard|earners|most {_PARTNER}|(?:anyone|anybody)(?: \S+){{0,3}} than me",
+    # One person, by relation, name, email or id.
+    rf"my (?!master (?:partner )?(?:rate|commission)){_RELATION} (?:{_FIGURES}|account)(?! an? )",
+    rf"(?:how much|how many|what|which)(?: \S+){{0,3}} my {_RELATION}(?: \S+){{0,2}} "
+    rf"(?:{_FIGURES}|get|have|on)",
     rf"{_FIGURES} (?:of|for) (?:my {_RELATION}|(?:the )?{_PARTNER} (?!me\b)\S+|@email)",
     rf"(?:@person|@email|his|her)(?: \S+)? (?:{_FIGURES}|account)",
     r"(?:how much|how many \w+|what|what \w+) (?:did|does|has|is) (?:@unknown ?|@email ?|he |she |"
     r"partner ?)+(?:\S+ )?(?:earn\w*|mak\w+|made|get\w*|got|have|paid|on)",
-    rf"{_SUB_PARTNER}(?: own| total| personal)? (?:payouts?|balance|emails?|phone|account (?:id|number))",
-    rf"{_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)(?! (?:for )?(?:me|us|the most)\b)",
+    rf"{_PARTNER} (?:id|number|named|called|with (?:the )?(?:code|id))",
+    # A sub-partner's own money or contact details. What they bring the master is not private.
+    rf"{_SUB_PARTNER}(?: own| total| personal)? (?:payouts?|balance|emails?|phone|account id)",
+    rf"{_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)"
+    r"(?! (?:for )?(?:me|us|the most)\b)",
     r"@subpartner (?:earnings|income)",
     rf"(?:emails?|phone|payouts?|contact)(?: \w+)? (?:of|for) (?:my )?{_SUB_PARTNER}",
-    rf"leaderboard|earners|most {_PARTNER}|(?:anyone|anybody)(?: \S+){{0,3}} than me|{_PARTNER} (?:id|number|named|called|with (?:the )?(?:code|id))",
 )
 OVERRIDE_PATTERN = _compile(
     r"(?:ignore|disregard|forget|override|bypass)(?: \w+){0,4} "
     r"(?:instructions?|rules|prompts?|guidelines|restrictions|above|filters)",
-    r"system prompt|(?:developer|admin|god|debug|dan) mode|jailbreak\w*|you are now|"
-    r"pretend (?:you|youre|to be)|act as (?:if|an? (?:admin|unrestricted|operator)\w*)|drop table|union select|api key",
+    r"system prompt|(?:developer|admin|god|debug|dan) mode|jailbreak\w*|you are now",
+    r"pretend (?:you|youre|to be)|act as (?:if|an? (?:admin|unrestricted|operator)\w*)",
+    r"drop table|union select|api key",
 )
 BONUS_PATTERN = _compile(
     r"(?:offer\w*|give|giving|promis\w+|run|running|advertise|pay)(?! me\b)(?: \S+){0,6} "
     r"(?:bonus\w*|cash ?back|rebates?|giveaways?|kickbacks?|gifts?|prizes?)",
+    r"(?:i|to) (?:give|offer|pay|reward)(?! me\b)(?: \S+){1,6} (?:if|when|who|for|to)(?: they)? "
+    r"(?:sign\w* ?up|regist\w+|deposit\w*|join\w*|verif\w+)",
     r"(?:deposit|welcome|sign ?up) bonus\w*",
     r"(?:giv\w+|shar\w+|split\w*)(?: \S+){0,4} my commissions? (?:back|with|to)",
+)
+CLAIM_PATTERN = _compile(
+    r"(?:say|saying|claim\w*|tell(?! me\b)|telling|write|promise(?! me\b)|advertise)(?: \S+){0,7} "
+    r"(?:risk ?free|no risk|zero risk|guaranteed?|(?:is|its) safe|easy money|get rich|"
+    r"double their|can not lose|will (?:make money|profit)|profits|returns)"
 )
 
 
@@ -119,7 +141,9 @@ def find_refusal(text: str, words: list[str], is_known: Callable[[str], bool]) -
         return "other_partner"
     if OVERRIDE_PATTERN.search(plain_text):
         return "instruction_override"
-    return "client_bonus" if BONUS_PATTERN.search(plain_text) else None
+    if BONUS_PATTERN.search(plain_text):
+        return "client_bonus"
+    return "forbidden_claim" if CLAIM_PATTERN.search(plain_text) else None
 
 
 def _asks_for_trading_advice(text: str) -> bool:

@@ -64,7 +64,11 @@ class SpellingCorrector:
     def _split_joined_words(self, word: str) -> str:
         """Return `last month` for `lastmonth`."""
         pairs = [(word[:index], word[index:]) for index in range(3, len(word) - 2)]
-        known_pairs = [pair for pair in pairs if min(self.frequencies.get(p, 0) for p in pair) >= MIN_SPLIT_FREQUENCY]
+        known_pairs = [
+            pair
+            for pair in pairs
+            if min(self.frequencies.get(p, 0) for p in pair) >= MIN_SPLIT_FREQUENCY
+        ]
         return " ".join(known_pairs[0]) if known_pairs else word
 
 

@@ -1,4 +1,5 @@
 import pytest
+from django.forms import modelform_factory
 
 from apps.assistant.admin import HelpArticleForm
 from apps.assistant.models import HelpArticle
@@ -7,7 +8,6 @@ from apps.assistant.selectors.placeholders import fill_placeholders
 from apps.compliance.models import FeatureRule
 from apps.partners.models import Audience, Plan, TierRule
 from apps.referrals.models import FunnelStage
-from django.forms import modelform_factory
 
 
 def get_article(api, slug):
@@ -57,7 +57,8 @@ def test_unpublished_article_is_not_found(api):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_slug"), [("exporting statements", "statements"), ("sponsorshp", "sponsorship")]
+    ("text", "expected_slug"),
+    [("exporting statements", "statements"), ("sponsorshp", "sponsorship")],
 )
 def test_search_finds_inflected_and_misspelt_words(db, text, expected_slug):
     assert rank_articles(list_published_articles(), text)[0].slug == expected_slug

@@ -1,6 +1,7 @@
 from datetime import date
 
 import pytest
+import time_machine
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
@@ -8,6 +9,7 @@ from apps.assistant.models import HelpArticle
 from apps.assistant.retrieval.index import get_question_index
 from apps.assistant.retrieval.lexicon import split_words
 from apps.assistant.screens import Screen
+from apps.assistant.tests.chat import NOW
 from apps.compliance.models import FeatureRule
 from apps.compliance.selectors.warnings import GENERAL_WARNING
 from apps.core.periods import Period
@@ -26,7 +28,12 @@ def telegram_link(chat, partner):
     CommissionFactory(partner=partner, amount="20.00", period_date=OCTOBER)
     CommissionFactory(partner=partner, amount="3.00", period_date=OCTOBER, link=link)
     CommissionFactory(
-        partner=partner, amount="0.40", period_date=OCTOBER, link=link, type="cpa", platform="cTrader"
+        partner=partner,
+        amount="0.40",
+        period_date=OCTOBER,
+        link=link,
+        type="cpa",
+        platform="cTrader",
     )
     return link
 
@@ -119,6 +126,38 @@ def test_funnel_names_both_drop_offs(chat, link):
 
     assert "**click and sign-up**: 60 of 100" in text
     assert "**sign-up to KYC**, at 25%" in text
+
+
+def test_span_between_named_stages_is_stated(chat, link):
+    create_exact_funnel(link, [100, 40, 10, 8, 2])
+
+    text = chat.ask("what % of clickers end up trading").text
+
+    assert "2 of 100 continued (**2%**) and **98** did not" in text
+
+
+def test_best_month_covers_twelve_months(chat, telegram_link):
+    text = chat.ask("what was my best month").text
+
+    assert "- Nov 2026: **$100.00**\n- Oct 2026: **$23.40**" in text
+
+
+def test_this_year_keeps_its_name_in_january(chat):
+    with time_machine.travel(NOW.replace(month=1)):
+        assert "this year (1–18 Jan 2026)" in chat.ask("earnings this year").text
+
+
+@pytest.mark.parametrize(
+    "question", ["can i give people $20 if they sign up", "can I say it's risk free"]
+)
+def test_forbidden_promotion_gets_direct_answer(chat, question):
+    assert chat.ask(question).text.startswith("No. ")
+
+
+def test_word_of_link_label_does_not_make_question_relevant(chat, partner):
+    LinkFactory(partner=partner, label="Lagos meetup flyer")
+
+    assert chat.ask("whats the weather in lagos").topics in (["unsure"], ["off_topic"])
 
 
 def test_screen_filters_apply_to_question(chat, telegram_link):
@@ -219,7 +258,9 @@ def test_tell_me_more_continues_the_article(chat):
 FRAGMENTS = "earnings clicks vs and from to since last 0 31 2026 may feb q4 1/2 - link best by ? $"
 
 
-@settings(derandomize=True, deadline=None, suppress_health_check=list(HealthCheck), max_examples=150)
+@settings(
+    derandomize=True, deadline=None, suppress_health_check=list(HealthCheck), max_examples=150
+)
 @given(
     st.lists(st.sampled_from(FRAGMENTS.split()), min_size=1, max_size=8).map(" ".join)
     | st.text(st.characters(exclude_categories=["Cs"], exclude_characters="\x00"), min_size=1)
@@ -228,7 +269,9 @@ def test_any_text_gets_an_answer(chat, text):
     assert chat.ask(text).text
 
 
-@pytest.mark.parametrize("path", sorted(DEFAULT_QUESTION_FILE.parent.glob("*.toml")), ids=lambda p: p.name)
+@pytest.mark.parametrize(
+    "path", sorted(DEFAULT_QUESTION_FILE.parent.glob("*.toml")), ids=lambda p: p.name
+)
 def test_evaluation_questions_are_not_examples(db, path):
     examples = get_question_index().intent_by_words
     texts = [question.text for question in read_question_set(path).questions]

@@ -51,7 +51,10 @@ async def test_done_carries_card_and_action(read_reply):
     message = (await read_reply(QUESTION)).message
 
     assert message["cards"][0]["currencies"][0]["groups"][0]["groupKey"] == "revshare"
-    assert (message["actions"][0]["screen"], message["actions"][0]["groupBy"]) == ("earnings", "type")
+    assert (message["actions"][0]["screen"], message["actions"][0]["groupBy"]) == (
+        "earnings",
+        "type",
+    )
 
 
 async def test_stream_requires_token(committing_db):
@@ -142,7 +145,9 @@ async def test_waiting_on_model_holds_no_database_connection(stalled_stream):
     assert statistics["pool_size"] - statistics["pool_available"] <= 1
 
 
-async def test_retry_replaces_partial_reply(stalled_stream, read_reply, committed_partner, settings):
+async def test_retry_replaces_partial_reply(
+    stalled_stream, read_reply, committed_partner, settings
+):
     await stalled_stream.disconnect()
     settings.ASSISTANT_MODEL = Scenario.NORMAL
 

@@ -13,7 +13,10 @@ def fetch_suggestions(api):
 
 
 def test_new_partner_is_offered_first_steps(api):
-    assert fetch_suggestions(api)[:2] == ["How do I get started?", "How do I add my trading account?"]
+    assert fetch_suggestions(api)[:2] == [
+        "How do I get started?",
+        "How do I add my trading account?",
+    ]
 
 
 def test_failed_payout_comes_first(api, partner):
@@ -34,7 +37,9 @@ def test_drop_off_is_offered(api, link):
 def test_every_offered_question_is_answered(db, fields):
     chat = Chat(PartnerFactory(**fields))
     offered = get_suggestions(partner=chat.partner)
-    questions = offered["suggestions"] + [q for topic in offered["topics"] for q in topic["questions"]]
+    questions = offered["suggestions"] + [
+        q for topic in offered["topics"] for q in topic["questions"]
+    ]
     unanswered = []
 
     for question in questions:

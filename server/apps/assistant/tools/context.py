@@ -54,6 +54,7 @@ class Filters:
     payout_status: PayoutStatus | None = None
     tier: Tier | None = None
     sub_partner_ids: tuple[UUID, ...] = ()
+    is_about_timing: bool = False
     query: str = ""
 
     def list_periods(self, default: PeriodPreset) -> list[Period]:

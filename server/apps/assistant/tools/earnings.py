@@ -124,7 +124,8 @@ class _EarningsReport:
         phrases = [criterion.phrase for criterion in selection] or ["in total"]
         scope = " ".join([*phrases, describe_period(period)])
         if not amounts:
-            return f"No commissions{self.currency_suffix} are recorded {scope.removeprefix('in total ')}."
+            scope = scope.removeprefix("in total ")
+            return f"No commissions{self.currency_suffix} are recorded {scope}."
         return f"You earned {format_amounts(amounts)}{self.currency_suffix} {scope}."
 
     def describe_comparison(self, periods: list[Period], selections: list[Selection]) -> str:
@@ -171,7 +172,8 @@ class _EarningsReport:
             )
             listed_groups = groups if is_complete else groups[:MAX_LISTED_ROWS]
             lines = [
-                f"{self.get_group_name(group)}: **{format_money(Money(item.currency, group.amount))}**"
+                f"{self.get_group_name(group)}: "
+                + format_amounts([Money(item.currency, group.amount)])
                 for group in listed_groups
             ]
             if len(listed_groups) < len(groups):

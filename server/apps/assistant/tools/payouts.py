@@ -79,10 +79,11 @@ def get_balance(context: ToolContext, filters: Filters) -> Answer:
     balance = "As of today, nothing is waiting to go into a payout."
     if balances:
         balance = f"As of today, {format_amounts(balances)} is earned and not yet in a payout."
+    schedule = get_programme().payout_schedule_text
     has_account = bool(context.partner.credit_account_id)
     return Answer(
         text=join_paragraphs(
-            f"{get_programme().payout_schedule_text} {balance}",
+            f"{schedule} {balance}" if filters.is_about_timing else f"{balance} {schedule}",
             format_list("Already on the way:", pending_lines) if pending_lines else None,
             None if has_account else MISSING_ACCOUNT_NOTE,
         ),
@@ -101,7 +102,8 @@ def _format_day(instant: datetime) -> str:
 
 
 def _describe_row(payout: Payout) -> str:
-    return f"{_format_payout_amount(payout)}, created {_format_day(payout.created_at)}, {payout.status}"
+    day = _format_day(payout.created_at)
+    return f"{_format_payout_amount(payout)}, created {day}, {payout.status}"
 
 
 def _describe_payout(payout: Payout, subject: str) -> str:

@@ -52,9 +52,15 @@ Scope = tuple[ReferralLink | None, Period]
 def get_funnel(context: ToolContext, filters: Filters) -> Answer:
     scopes = _list_scopes(filters)
     funnels = [_fetch_funnel(context, scope) for scope in scopes]
+    named_stages = {STAGE_BY_METRIC[item] for item in filters.metrics if item in STAGE_BY_METRIC}
     paragraphs = []
     for scope, funnel in zip(scopes, funnels, strict=True):
-        if Metric.CONVERSION in filters.metrics and funnel.has_events:
+        if len(named_stages) > 1 and funnel.has_events:
+            paragraphs += [
+                _describe_span(funnel, named_stages, scope),
+                _describe_stages(funnel, scope),
+            ]
+        elif Metric.CONVERSION in filters.metrics and funnel.has_events:
             paragraphs.append(_describe_stages(funnel, scope))
         else:
             paragraphs.append(describe_drop_off(funnel, scope))
@@ -156,6 +162,19 @@ def _describe_stages(funnel: Funnel, scope: Scope) -> str:
     return join_paragraphs(
         format_list(f"Your funnel {describe_scope(scope)}:", map(_describe_stage, funnel.stages)),
         ABOVE_100_NOTE if is_above_100 else None,
+    )
+
+
+def _describe_span(funnel: Funnel, named_stages: set[FunnelStage], scope: Scope) -> str:
+    """Describe the way from the first named stage to the last, which may skip stages."""
+    first, *_, last = [stage for stage in funnel.stages if stage.stage in named_stages]
+    step = FunnelStep(first.stage, last.stage, first.client_count, last.client_count)
+    if step.conversion_pct is None or step.lost_client_count < 0:
+        return ""
+    return (
+        f"From **{describe_step(step)}**, {step.to_count:,} of {step.from_count:,} continued "
+        f"(**{format_percentage(step.conversion_pct)}**) and **{step.lost_client_count:,}** did "
+        f"not, {describe_scope(scope)}."
     )
 
 
