@@ -5,7 +5,7 @@ import json
 import logging
 from contextlib import aclosing
 from io import BytesIO
-from typing import Any, cast
+from typing import Any
 
 from channels.generic.http import AsyncHttpConsumer
 from django.core.handlers.asgi import ASGIRequest
@@ -131,10 +131,12 @@ def _accept_question(scope: Any, body: bytes) -> HttpResponse:
     request = ASGIRequest(scope, BytesIO(body))
     request.META["CONTENT_LENGTH"] = str(len(body))
     try:
-        return cast(Response, MessagesView.as_view()(request)).render()
+        response: Response = MessagesView.as_view()(request)
+        response.render()
     except Exception:
         logger.exception("Accepting a question failed")
         return respond_server_error(request)
+    return response
 
 
 async def _store_answer(

@@ -86,7 +86,7 @@ class _Conversation:
 
     async def stream_round(self, may_call_tools: bool) -> AsyncGenerator[Delta, None]:
         """Release the model's text a sentence at a time, once that sentence has been checked."""
-        calls = []
+        calls: list[ToolCall] = []
         round_start, unfinished_text = len(self.text), ""
         tools = self.tools if may_call_tools else []
         async with aclosing(stream_completion(self.messages, tools)) as items:

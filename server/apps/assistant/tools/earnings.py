@@ -51,7 +51,7 @@ def get_earnings(context: ToolContext, filters: Filters) -> Answer:
     else:
         paragraphs = [report.describe_total(selections[0])]
     if filters.group_by and not selections[0]:
-        paragraphs.append(report.describe_groups())
+        paragraphs = [report.describe_top_group(), *paragraphs, report.describe_groups()]
     elif filters.group_by not in (None, *(criterion.dimension for criterion in selections[0])):
         paragraphs.append(f"I can split only your whole earnings by {filters.group_by}.")
     has_card = breakdown.currencies and len(selections[0]) < 2 and group_by != GroupBy.PERIOD
@@ -118,6 +118,11 @@ class _EarningsReport:
     def currency_suffix(self) -> str:
         return f" in {self.filters.currency}" if self.filters.currency else ""
 
+    @property
+    def group_noun(self) -> str:
+        group_by = self.breakdown.group_by
+        return self.breakdown.granularity if group_by == GroupBy.PERIOD else group_by
+
     def describe_total(self, selection: Selection) -> str:
         period = self.breakdown.period
         amounts = self.get_amounts(period, selection)
@@ -156,6 +161,23 @@ class _EarningsReport:
             "Open Earnings for the rest." if len(combinations) > len(lines) else None,
         )
 
+    def describe_top_group(self) -> str:
+        """Answer "best month" or "worst platform" first, in the currency with the largest total."""
+        order = self.filters.order
+        items = [
+            item
+            for item in self.breakdown.currencies
+            if self.filters.currency in (None, item.currency)
+        ]
+        if not order or not items:
+            return ""
+        group = (max if order == Order.BEST else min)(items[0].groups, key=lambda row: row.amount)
+        return (
+            f"Your {order} {self.group_noun} in {items[0].currency} is "
+            f"**{self.get_group_name(group)}**, with "
+            f"{format_amounts([Money(items[0].currency, group.amount)])}."
+        )
+
     def describe_groups(self) -> str:
         paragraphs = []
         order = self.filters.order
@@ -182,10 +204,8 @@ class _EarningsReport:
         return join_paragraphs(*paragraphs)
 
     def get_groups_heading(self, currency: str) -> str:
-        group_by = self.breakdown.group_by
-        unit = self.breakdown.granularity if group_by == GroupBy.PERIOD else group_by
         order = {Order.BEST: ", highest first", Order.WORST: ", lowest first", None: ""}
-        return f"{currency} by {unit}{order[self.filters.order]}:"
+        return f"{currency} by {self.group_noun}{order[self.filters.order]}:"
 
     def get_group_name(self, group: Group) -> str:
         if self.breakdown.group_by != GroupBy.PERIOD:

@@ -79,7 +79,7 @@ def get_funnel(context: ToolContext, filters: Filters) -> Answer:
 def get_kpis(context: ToolContext, filters: Filters) -> Answer:
     metrics = [item for item in filters.metrics if item in (*STAGE_BY_METRIC, *KPI_METRICS)]
     metrics = metrics or list(KPI_METRICS)
-    period_metrics = [metric for metric in metrics if metric != Metric.ACTIVE_CLIENTS]
+    period_metrics: list[Metric] = [metric for metric in metrics if metric != Metric.ACTIVE_CLIENTS]
     scopes = _list_scopes(filters)
     paragraphs = []
     if period_metrics:
