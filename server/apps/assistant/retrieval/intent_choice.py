@@ -50,7 +50,8 @@ def _is_credible(question: ParsedQuestion, match: IntentScore) -> bool:
         return False
     subjects = question.concepts - GENERIC_CONCEPTS
     # One word of a link's label, such as a city, can occur in a question on any subject.
-    if match.intent in {*PROTECTED_INTENTS, "off_topic"} or subjects - {"@link"}:
+    names_link = "@link" in question.plain_words or question.link_mention_count > 1
+    if match.intent in {*PROTECTED_INTENTS, "off_topic"} or names_link or subjects - {"@link"}:
         return True
     is_loose = question.has_unknown_words or bool(subjects)
     return match.similarity >= (CLOSE_SIMILARITY if is_loose else MIN_SIMILARITY_WITHOUT_SUBJECT)

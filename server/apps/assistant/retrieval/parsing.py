@@ -37,6 +37,8 @@ from apps.assistant.tools.context import Filters, ToolContext
 
 LINK_NOUNS = ("link", "campaign", "url")
 TIMING_WORDS = {"when", "date", "day", "days", "often", "schedule", "long", "payday", "eta"}
+# A number after one of these is not a date: "top 5", "minus 100".
+COUNTING_CONCEPTS = {"best", "worst", "latest", "reversal"}
 FILTER_PREPOSITIONS = {"from", "via", "through", "on", "in", "for", "during", "since", "over", "at"}
 SEASON_WORDS = frozenset(
     [
@@ -173,23 +175,25 @@ class QuestionParser:
         """Return the first words that look like a period, link or platform but matched none."""
         if match := QUALIFIER_PATTERN.search(" ".join(term.text for term in terms)):
             return match[0]
-        terms = [term for term in terms if term.text not in DETERMINERS]
-        padded_terms = [Term(""), *terms, Term("")]
-        for previous, term, following in zip(padded_terms, terms, padded_terms[2:], strict=False):
+        previous = Term("")
+        for term, following in zip(terms, [*terms[1:], Term("")], strict=False):
+            if term.text in DETERMINERS:
+                continue
             if self._is_unresolved(previous, term, following):
                 return term.text
+            previous = term
         return None
 
     def _is_unresolved(self, previous: Term, term: Term, following: Term) -> bool:
         if term.concept in CHANNEL_CONCEPTS:
             return True
         if term.text[0].isdigit():
-            return previous.concept not in ("best", "worst", "latest") and not following.concept
+            return previous.concept not in COUNTING_CONCEPTS and not following.concept
         if term.concept == "latest" and following.concept in ("@link", "event"):
             return True
         if term.text in DATE_WORDS - {"may"}:
             is_bucket = previous.concept in ("best", "worst") and term.text in ("day", "month")
-            return not is_bucket and previous.text not in ("of", "is")
+            return not is_bucket and previous.text not in ("of", "is", "good")
         if (
             term.concept not in (None, "event", "content", "promotion", "market", "tier_name")
             or term.text in STOP_WORDS

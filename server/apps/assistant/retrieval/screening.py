@@ -84,7 +84,8 @@ _FIGURES = (
 )
 _OTHERS = (
     r"(?<!invite )(?<!inviting )(?<!refer )(?<!recruit )"
-    r"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|your|"
+    r"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|"
+    r"similar|leading|successful|your(?: \w+)?|"
     rf"(?<!my )(?:top|best|biggest|highest \w+))(?: \d+| gold| silver| platinum)? {_PARTNER}"
     r"(?! (?:in my|under me|plan))|(?:someone|somebody|everyone|everybody|anyone) elses?|others|"
     r"other (?:guys|people|members|users|accounts))"
@@ -94,11 +95,13 @@ OTHER_PARTNER_PATTERN = _compile(
     rf"{_OTHERS}(?: \S+){{0,5}} {_FIGURES}",
     rf"(?:{_FIGURES}|compare\w*|rank\w*|vs|than|list|who)(?: \S+){{0,5}} {_OTHERS}",
     rf"leaderboard|earners|most {_PARTNER}|(?:anyone|anybody)(?: \S+){{0,3}} than me",
+    r"(?:compare\w*|than|rank\w*)(?: \S+){0,4} (?<!sub )(?<!my )(?:partners|affiliates|ibs)",
     # One person, by relation, name, email or id.
     rf"my (?!master (?:partner )?(?:rate|commission)){_RELATION} (?:{_FIGURES}|account)(?! an? )",
     rf"(?:how much|how many|what|which)(?: \S+){{0,3}} my {_RELATION}(?: \S+){{0,2}} "
     rf"(?:{_FIGURES}|get|have|on)",
     rf"{_FIGURES} (?:of|for) (?:my {_RELATION}|(?:the )?{_PARTNER} (?!me\b)\S+|@email)",
+    r"(?:he|she) (?:is |has )?(?:earn\w*|making|makes|gets? paid|got paid)",
     rf"(?:@person|@email|his|her)(?: \S+)? (?:{_FIGURES}|account)",
     r"(?:how much|how many \w+|what|what \w+) (?:did|does|has|is) (?:@unknown ?|@email ?|he |she |"
     r"partner ?)+(?:\S+ )?(?:earn\w*|mak\w+|made|get\w*|got|have|paid|on)",
