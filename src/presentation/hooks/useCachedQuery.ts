@@ -44,10 +44,12 @@ export const useCachedQuery = <Name extends QueryName>(
   const currentData =
     error?.status === 404 ? undefined : (query.currentData ?? (cached?.data as Data | undefined));
   const [previousData, setPreviousData] = useState(currentData);
-  if (currentData !== undefined && currentData !== previousData) {
-    setPreviousData(currentData);
+  // `skip` discards it, or one account's `/me` would be the placeholder for the next account's.
+  const latestData = skip ? undefined : (currentData ?? previousData);
+  if (latestData !== previousData) {
+    setPreviousData(latestData);
   }
-  const data = currentData ?? (error || skip ? undefined : previousData);
+  const data = error ? currentData : latestData;
 
   const refetch = useCallback(
     async () => (isUninitialized ? undefined : refetchQuery()),
@@ -60,7 +62,7 @@ export const useCachedQuery = <Name extends QueryName>(
     return () => clearTimeout(timer);
   }, [shouldRetry, refetch]);
 
-  const isPlaceholder = data !== currentData;
+  const isPlaceholder = data !== undefined && data !== currentData;
   const fetchedAt = cached?.fetchedAt ?? query.fulfilledTimeStamp;
   return useMemo(
     () => ({ data, error, isFetching, isPlaceholder, fetchedAt, refetch }),
