@@ -65,6 +65,8 @@ module.exports = {
     {
       files: ['src/**'],
       rules: {
+        // A browser draws text outside `Text`; a phone reports an error.
+        'react-native/no-raw-text': ['error', { skip: ['SvgText'] }],
         'no-restricted-globals': [
           'error',
           ...MISSING_GLOBALS.map(name => ({ name, message: MISSING_ON_HERMES })),

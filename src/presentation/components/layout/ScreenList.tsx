@@ -54,7 +54,6 @@ export const ScreenList = <Item,>({ query, items, layout, ...props }: Props<Item
   const queries = [query, ...(props.queries ?? [])];
   return (
     <ScreenQueriesContext value={queries}>
-      {' '}
       <FlashList
         {...useScreenScroll(queries)}
         data={items}
