@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
@@ -49,13 +50,18 @@ const config: ToastConfig = {
   pill: ({ text1, props }) => <ToastPill message={text1} kind={props.kind} />,
 };
 
-export const ToastHost: FC = () => (
-  <Toast
-    config={config}
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + 24}
-  />
-);
+export const ToastHost: FC = () => {
+  const tabBarOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + 24;
+  // The library avoids the keyboard only on iOS, and Android does not resize an edge-to-edge app.
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={Math.max(tabBarOffset, keyboardHeight + GUTTER)}
+    />
+  );
+};
 
 const useStyles = createStyleHook(colors => ({
   pill: {
