@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export const usePushMessages = (): void => {
   const { push } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const { enabledFeatures } = useAccount();
   const [pendingPress, setPendingPress] = useState<PushMessage>();
 
@@ -57,11 +59,13 @@ export const usePushMessages = (): void => {
       return;
     }
     setPendingPress(undefined);
+    // A sheet renders above the navigator, so it would cover the new screen.
+    dismissSheets();
     const { kind, targetId } = pendingPress;
     if (kind === 'payout') {
       navigation.navigate('Payout', { payoutId: targetId });
     } else {
       navigation.navigate(TARGETS[kind].route, { requestId: targetId });
     }
-  }, [pendingPress, enabledFeatures, navigation]);
+  }, [pendingPress, enabledFeatures, navigation, dismissSheets]);
 };
