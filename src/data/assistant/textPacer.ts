@@ -1,4 +1,4 @@
-export const PACER_INTERVAL_MS = 32;
+const PACER_INTERVAL_MS = 32;
 /** Each step emits this share of the buffer, so a burst is spread out but never lags far. */
 const BUFFER_FRACTION = 1 / 8;
 const MIN_STEP_LENGTH = 6;

@@ -28,7 +28,7 @@ export const GradientCard: FC<Props> = ({ children, style, ...props }) => {
   );
 };
 
-export const Divider: FC = () => <View style={useStyles().divider} />;
+const Divider: FC = () => <View style={useStyles().divider} />;
 
 /** A card of rows with a divider between them. */
 export const RowGroup: FC<PropsWithChildren> = ({ children }) => {

@@ -1,5 +1,7 @@
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, TONES, useTheme, type Tone } from '../../theme';
 import { TextButton } from './Button';
 import { Row } from './Flex';
@@ -32,12 +34,30 @@ export const Notice: FC<Props> = ({ message, title, tone = 'primary', icon = 'in
         )}
         {message}
       </Text>
-      {action && <TextButton {...action} color={tone === 'neutral' ? 'primary' : foreground} />}
+      {action && (
+        <View style={styles.action}>
+          <TextButton {...action} color={tone === 'neutral' ? 'primary' : foreground} />
+        </View>
+      )}
     </Row>
+  );
+};
+
+export const ErrorNotice: FC<{ message: string }> = ({ message }) => {
+  useAnnouncement(message);
+  return <Notice tone="danger" icon="circle-alert" message={message} />;
+};
+
+export const OfflineNotice: FC<{ message: string }> = ({ message }) => {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="warning" icon="wifi-off" title={t('common.offline.title')} message={message} />
   );
 };
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 12, borderRadius: radius.input },
   message: { paddingVertical: 11 },
+  // With large system text, the action would otherwise leave the message no width.
+  action: { maxWidth: '45%' },
 });

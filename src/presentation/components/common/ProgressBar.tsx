@@ -20,6 +20,7 @@ export const ProgressBar: FC<Props> = ({ fraction, label, isOnGradient }) => {
   const fillColor = isOnGradient ? colors.onGradient : colors.primary;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

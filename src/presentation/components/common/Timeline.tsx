@@ -26,7 +26,7 @@ export const Timeline: FC<{ steps: TimelineStep[] }> = ({ steps }) => {
       {steps.map(({ title, state, detail }, index) => {
         const nextStep = steps[index + 1];
         return (
-          <Row key={index} role="listitem" align="stretch">
+          <Row key={index} accessible role="listitem" align="stretch">
             <Column gap={2} align="center">
               <Icon name={STATES[state].icon} color={STATES[state].color} size={22} />
               {nextStep && (

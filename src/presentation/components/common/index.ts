@@ -1,7 +1,7 @@
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, IconButton, TextButton } from './Button';
-export { Card, Divider, GradientCard, RowGroup, RowGroupItem } from './Card';
+export { Card, GradientCard, RowGroup, RowGroupItem } from './Card';
 export { Chip } from './Chip';
 export { EmptyState } from './EmptyState';
 export { AnimatedMoney, Figure } from './Figure';
@@ -11,7 +11,7 @@ export { Icon, type IconName } from './Icon';
 export { IconTile } from './IconTile';
 export { DetailRow, ListRow } from './ListRow';
 export { Logo } from './Logo';
-export { Notice } from './Notice';
+export { ErrorNotice, Notice, OfflineNotice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';

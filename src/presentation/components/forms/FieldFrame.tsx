@@ -1,4 +1,5 @@
 import type { FC, PropsWithChildren } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CONTROL_HEIGHT, createStyleHook, radius, typography } from '../../theme';
 import { Column, Icon, Row, Text } from '../common';
 
@@ -8,8 +9,9 @@ interface Props {
   error?: string;
 }
 
-export const FieldError: FC<{ message: string | undefined }> = ({ message }) =>
-  message ? (
+export const FieldError: FC<{ message: string | undefined }> = ({ message }) => {
+  useAnnouncement(message);
+  return message ? (
     <Row role="alert" gap={6} align="flex-start">
       <Icon name="circle-alert" size={16} color="danger" />
       <Text variant="secondary" color="danger" fill>
@@ -17,6 +19,7 @@ export const FieldError: FC<{ message: string | undefined }> = ({ message }) =>
       </Text>
     </Row>
   ) : null;
+};
 
 /** A field's label above it, and its error or else its hint below. */
 export const FieldFrame: FC<PropsWithChildren<Props>> = ({ label, hint, error, children }) => (

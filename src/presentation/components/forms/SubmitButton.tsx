@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../redux/hooks';
-import { Button, Notice } from '../common';
+import { Button, ErrorNotice, OfflineNotice } from '../common';
 
 type Props<Values extends FieldValues> = ComponentProps<typeof Button> & {
   control: Control<Values>;
@@ -22,17 +22,8 @@ export const SubmitButton = <Values extends FieldValues>({
   const errorMessage = errors.root?.message;
   return (
     <>
-      {isBlocked && (
-        <Notice
-          tone="warning"
-          icon="wifi-off"
-          title={t('common.offline.title')}
-          message={t('common.offline.form')}
-        />
-      )}
-      {!isBlocked && errorMessage !== undefined && (
-        <Notice tone="danger" icon="circle-alert" message={errorMessage} />
-      )}
+      {isBlocked && <OfflineNotice message={t('common.offline.form')} />}
+      {!isBlocked && errorMessage !== undefined && <ErrorNotice message={errorMessage} />}
       <Button {...button} isLoading={isSubmitting} disabled={isBlocked || button.disabled} />
     </>
   );

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   tabTitle: { flexGrow: 1, flexShrink: 0 },
-  stackTitle: { marginLeft: 4, fontSize: 18, lineHeight: 22 },
+  stackTitle: { minWidth: '25%', marginLeft: 4, fontSize: 18, lineHeight: 22 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LinkSummary, PatchedLinkChangesRequest } from '../../../data/api';
 import { useIsOffline } from '../../redux/hooks';
-import { IconTile, ListRow, Notice } from '../common';
+import { IconTile, ListRow, OfflineNotice } from '../common';
 import { Sheet, type SheetProps } from '../sheets';
 
 interface Props extends Omit<SheetProps, 'title'> {
@@ -27,14 +27,7 @@ export const LinkActionsSheet: FC<Props> = ({ link, onChange, ...sheet }) => {
 
   return (
     <Sheet {...sheet} title={link.label}>
-      {isOffline && (
-        <Notice
-          tone="warning"
-          icon="wifi-off"
-          title={t('common.offline.title')}
-          message={t('links.actions.offline')}
-        />
-      )}
+      {isOffline && <OfflineNotice message={t('links.actions.offline')} />}
       <View>
         <ListRow
           {...getRowProps(() => navigation.navigate('LinkForm', { linkId: link.id }))}

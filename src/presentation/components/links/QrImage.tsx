@@ -25,13 +25,13 @@ const COLUMN_COUNT = 46;
  * printed under it. It is clipped to one point, because Android exports only a drawn view.
  */
 export const QrImage: FC<Props> = ({ ref, url, affiliateLabel, warning }) => {
-  const toLines = (text: string, font: string) =>
+  const buildLines = (text: string, font: string) =>
     wrapText(text, COLUMN_COUNT).map(line => ({ line, font }));
   const lines = [
-    ...toLines(affiliateLabel, fonts.bold),
-    ...toLines(url, fonts.bold),
+    ...buildLines(affiliateLabel, fonts.bold),
+    ...buildLines(url, fonts.bold),
     { line: '', font: fonts.regular },
-    ...toLines(warning, fonts.regular),
+    ...buildLines(warning, fonts.regular),
   ];
   const height = WIDTH + (lines.length + 2) * LINE_HEIGHT;
   return (

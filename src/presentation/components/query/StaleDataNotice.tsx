@@ -3,7 +3,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../hooks/useCachedQuery';
 import { useIsOffline } from '../../redux/hooks';
-import { Notice } from '../common';
+import { Notice, OfflineNotice } from '../common';
 
 interface Props {
   queries: QueryState[];
@@ -29,12 +29,7 @@ export const StaleDataNotice: FC<Props> = ({ queries, offlineHint }) => {
     date: fetchedAt.format('D MMM'),
   });
   return isOffline ? (
-    <Notice
-      tone="warning"
-      icon="wifi-off"
-      title={t('common.offline.title')}
-      message={offlineHint ? `${asOf} ${offlineHint}` : asOf}
-    />
+    <OfflineNotice message={offlineHint ? `${asOf} ${offlineHint}` : asOf} />
   ) : (
     <Notice
       tone="warning"

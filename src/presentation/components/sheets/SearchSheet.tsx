@@ -25,7 +25,14 @@ const SearchableOptions = <Value extends string>(props: Props<Value>) => {
     props.onChange(value);
   };
   return (
-    <Column role="dialog" aria-modal aria-label={props.title} gap={4} fill>
+    <Column
+      role="dialog"
+      aria-modal
+      aria-label={props.title}
+      onAccessibilityEscape={props.onClose}
+      gap={4}
+      fill
+    >
       <Column style={styles.header}>
         <SheetHeader title={props.title} onClose={props.onClose} />
         <SearchField

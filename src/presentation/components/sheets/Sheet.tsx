@@ -7,7 +7,13 @@ import { SheetFrame, SheetHeader, useSheetPadding, type SheetProps } from './She
 export const Sheet: FC<PropsWithChildren<SheetProps>> = ({ title, isOpen, onClose, children }) => (
   <SheetFrame isOpen={isOpen} onClose={onClose}>
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <Column role="dialog" aria-modal aria-label={title} style={useSheetPadding()}>
+      <Column
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={useSheetPadding()}
+      >
         <SheetHeader title={title} onClose={onClose} />
         {children}
       </Column>

@@ -13,7 +13,7 @@ import { TopicChips } from '../../components/assistant/TopicChips';
 import { useChatHistory } from '../../components/assistant/useChatHistory';
 import { useReplyAnnouncement } from '../../components/assistant/useReplyAnnouncement';
 import { Welcome } from '../../components/assistant/Welcome';
-import { Column, Notice } from '../../components/common';
+import { Column, OfflineNotice } from '../../components/common';
 import { Screen, StackHeader } from '../../components/layout';
 import { QueryView } from '../../components/query';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -75,12 +75,7 @@ export const AssistantScreen: FC = () => {
         )}
         <Column gap={6} style={[styles.footer, { paddingBottom: insets.bottom + 8 }]}>
           {isOffline ? (
-            <Notice
-              tone="warning"
-              icon="wifi-off"
-              title={t('common.offline.title')}
-              message={t('assistant.offline')}
-            />
+            <OfflineNotice message={t('assistant.offline')} />
           ) : (
             <TopicChips suggestions={suggestions} />
           )}
