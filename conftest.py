@@ -5,6 +5,7 @@ from django.apps import apps
 from django.core import serializers
 from django.core.cache import cache
 from django.db import transaction
+from django.db.models.signals import post_migrate
 
 from apps.referrals.selectors.links import get_default_link
 from tests.clients import create_api_client
@@ -18,24 +19,29 @@ def isolate_cache_and_media(settings, tmp_path):
 
 
 @pytest.fixture(scope="session")
-def migrated_rows(django_db_setup, django_db_blocker):
-    """The rows that data migrations create, such as currencies, plans and tiers."""
+def restore_migrated_rows_after_flush(django_db_setup, django_db_blocker):
+    """A flush also removes what data migrations created, such as currencies, plans and tiers."""
     models = [model for model in apps.get_models() if model.__module__.startswith("apps.")]
     with django_db_blocker.unblock():
-        return serializers.serialize(
+        migrated_rows = serializers.serialize(
             "json", [row for model in models for row in model._base_manager.all()]
         )
 
-
-@pytest.fixture
-def committing_db(migrated_rows, transactional_db):
-    """A database whose writes commit, for tests with threads or async code.
-
-    Use it in place of `transactional_db`, whose flush also removes the migrated rows.
-    """
-    with transaction.atomic():
+    @transaction.atomic
+    def restore_rows(**kwargs):
         for row in serializers.deserialize("json", migrated_rows):
             row.save()
+
+    # The `flush` command ends by sending this signal once for each app.
+    post_migrate.connect(restore_rows, sender=apps.get_app_config("core"), weak=False)
+
+
+@pytest.fixture
+def committing_db(restore_migrated_rows_after_flush, transactional_db):
+    """A database whose writes commit, for tests with threads or async code.
+
+    Use it in place of `transactional_db`, which would leave later tests without the migrated rows.
+    """
 
 
 @pytest.fixture
