@@ -2,7 +2,7 @@ from datetime import timedelta
 from typing import Any
 
 from config.env import env
-from config.settings.base import APP_LINK_PREFIX, TRUSTED_PROXY_COUNT
+from config.settings.base import APP_LINK_PREFIX, JWT_SIGNING_KEY, TRUSTED_PROXY_COUNT
 from config.validation import refuse_to_start, require_variables
 
 AUTH_USER_MODEL = "accounts.User"
@@ -26,7 +26,7 @@ ALLAUTH_USER_CODE_FORMAT = {"numeric": True, "dashed": False, "length": 6}
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=30),
-    "SIGNING_KEY": env.str("JWT_SIGNING_KEY"),
+    "SIGNING_KEY": JWT_SIGNING_KEY,
 }
 
 require_variables("EMAIL_URL", "DEFAULT_FROM_EMAIL")

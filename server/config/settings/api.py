@@ -1,7 +1,7 @@
-from config.env import env
 from config.settings.base import TRUSTED_PROXY_COUNT
+from config.validation import read_integer
 
-_auth_requests_per_minute = env.int("AUTH_REQUESTS_PER_MINUTE", default=20)
+_auth_requests_per_minute = read_integer("AUTH_REQUESTS_PER_MINUTE", default=20, minimum=1)
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.SessionJWTAuthentication"],

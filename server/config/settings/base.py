@@ -9,6 +9,7 @@ from config.validation import (
     read_origin,
     read_time_zone,
     read_url,
+    refuse_to_start,
     require_variables,
 )
 
@@ -19,6 +20,7 @@ BASE_DIR = Path(__file__).resolve().parents[2]
 DEBUG = False
 # `env` would read a key that starts with "$" as the name of another variable.
 SECRET_KEY = os.environ["SECRET_KEY"]
+JWT_SIGNING_KEY = os.environ["JWT_SIGNING_KEY"]
 PUBLIC_URL = read_origin("PUBLIC_URL")
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
 LANDING_URL = read_url("LANDING_URL")
@@ -96,6 +98,8 @@ TEMPLATES = [
     }
 ]
 
+if not env.str("DATABASE_URL").startswith(("postgres://", "postgresql://")):
+    refuse_to_start("DATABASE_URL must be a URL such as postgres://user:password@host/tributary")
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
@@ -106,6 +110,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL: str = env.str("REDIS_URL", default="")
+if REDIS_URL and not REDIS_URL.startswith(("redis://", "rediss://")):
+    refuse_to_start("REDIS_URL must be a URL such as redis://host:6379/0")
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
