@@ -1,7 +1,6 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
-from django.db import connection
 
 from apps.accounts.services.sessions import start_session
 from apps.notifications.models import PushDelivery, PushToken, StatusChange
@@ -10,6 +9,7 @@ from apps.notifications.services.tokens import delete_push_data
 from apps.notifications.tasks import deliver_notifications
 from apps.notifications.tests.helpers import credit_payout, generate_token, register_device
 from tests.clients import create_api_client, get_error
+from tests.concurrency import run_concurrently
 from tests.factories import PartnerFactory
 
 
@@ -59,15 +59,9 @@ def test_next_account_does_not_receive_unsent_notifications_of_the_previous(part
 
 def test_concurrent_registrations_of_one_token_leave_one_row(committing_db):
     token = generate_token()
+    partners = PartnerFactory.create_batch(4)
 
-    def register_in_thread(partner):
-        try:
-            register_device(partner, token=token)
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(register_in_thread, PartnerFactory.create_batch(4)))
+    run_concurrently([partial(register_device, partner, token=token) for partner in partners])
 
     assert PushToken.objects.count() == 1
 
