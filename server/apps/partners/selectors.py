@@ -57,10 +57,12 @@ def get_tier_progress(*, partner: Partner, rules: list[TierRule] | None = None) 
     return TierProgress(points=partner.tier_points, current=rules[index], next=next_rule)
 
 
+def list_plans_for_role(*, role: str) -> QuerySet[Plan]:
+    return Plan.objects.filter(requires_role__in=["", role])
+
+
 def list_offered_plans(*, country: str, role: str) -> QuerySet[Plan]:
-    return Plan.objects.filter(
-        Q(countries=[]) | Q(countries__contains=[country]), requires_role__in=["", role]
-    )
+    return list_plans_for_role(role=role).filter(Q(countries=[]) | Q(countries__contains=[country]))
 
 
 def get_current_plan(*, partner: Partner) -> Plan:

@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from apps.accounts.models import User
-from apps.compliance.selectors.countries import is_signup_open
+from apps.compliance.selectors.countries import list_open_country_codes
 from apps.compliance.services import acknowledge_disclosure
 from apps.core.codes import generate_base32_code
 from apps.core.errors import RuleError
@@ -41,7 +41,7 @@ def onboard_partner(
 def _select_initial_plan(country: str) -> Plan:
     plans = list_offered_plans(country=country, role=PartnerRole.PARTNER)
     plan = plans.filter(type=PlanType.REVSHARE).first() or plans.first()
-    if plan is None or not is_signup_open(country=country):
+    if plan is None or country not in list_open_country_codes():
         message = "The partner programme isn’t taking sign-ups in this country."
         raise RuleError(field="country", code="country_closed", message=message)
     return plan

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from django.contrib.admin.models import CHANGE, LogEntry
@@ -134,6 +135,13 @@ def test_uploaded_logo_is_deleted(api, partner):
     api.delete("/account")
 
     assert not default_storage.exists(logo_name)
+
+
+def test_storage_outage_does_not_fail_the_deletion(committing_db, api, partner, monkeypatch):
+    WhiteLabelRequestFactory(partner=partner, logo="toolkit/logo.png")
+    monkeypatch.setattr(default_storage, "delete", Mock(side_effect=OSError))
+
+    assert api.delete("/account").status_code == 204
 
 
 def test_sessions_and_push_tokens_end_at_once(api, partner):

@@ -6,6 +6,7 @@ from django.db import IntegrityError
 from apps.compliance.models import ClosedCountry, DisclosureAcknowledgement, RiskWarning
 from apps.compliance.selectors.warnings import GENERAL_WARNING
 from apps.core.periods import get_current_date
+from apps.partners.models import Plan
 
 GENERAL_TEXTS = (GENERAL_WARNING.standard, GENERAL_WARNING.short)
 
@@ -90,3 +91,11 @@ def test_country_list_marks_closed_countries(api):
     countries = api.get("/countries").json()["results"]
 
     assert [country["code"] for country in countries if not country["signupOpen"]] == ["US"]
+
+
+def test_country_list_closes_countries_without_a_plan_for_a_new_partner(api):
+    Plan.objects.filter(requires_role="").update(countries=["GH"])
+
+    countries = api.get("/countries").json()["results"]
+
+    assert [country["code"] for country in countries if country["signupOpen"]] == ["GH"]

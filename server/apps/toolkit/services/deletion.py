@@ -1,5 +1,3 @@
-from functools import partial
-
 from django.core.files.storage import default_storage
 from django.db import transaction
 
@@ -19,9 +17,14 @@ def delete_toolkit_data(*, partner: Partner) -> None:
 
     white_label_requests = list_white_label_requests(partner=partner)
     for logo_name in white_label_requests.exclude(logo="").values_list("logo", flat=True):
-        transaction.on_commit(partial(default_storage.delete, logo_name), robust=True)
+        _delete_file_after_commit(logo_name)
     white_label_requests.delete()
 
     sponsorships = list_sponsorship_requests(partner=partner)
     sponsorships.exclude(status=SponsorshipStatus.PAID).delete()
     sponsorships.update(event_name="", city="", description="", note=None, idempotency_key=None)
+
+
+def _delete_file_after_commit(name: str) -> None:
+    """A storage failure is only logged. That needs a `__qualname__`, which `partial` lacks."""
+    transaction.on_commit(lambda: default_storage.delete(name), robust=True)
