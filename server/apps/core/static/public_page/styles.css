@@ -21,6 +21,7 @@
   --primary: #1f3df5;
   --on-primary: #ffffff;
   --primary-tint: #e9eeff;
+  --danger: #c81e1e;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -33,6 +34,7 @@
     --primary: #8fa2ff;
     --on-primary: #0b1020;
     --primary-tint: #212c5c;
+    --danger: #fb8a8a;
   }
 }
 
@@ -92,6 +94,10 @@ h2 {
   font-size: 1.0625rem;
 }
 
+a {
+  color: var(--primary);
+}
+
 main {
   margin-top: -40px;
 }
@@ -134,11 +140,14 @@ main {
   place-items: center;
   min-height: 52px;
   padding-inline: 16px;
+  border: 0;
   border-radius: 26px;
   background: var(--primary-tint);
   color: var(--primary);
+  font: inherit;
   font-weight: 700;
   text-decoration: none;
+  cursor: pointer;
 }
 
 .button:active {
@@ -150,13 +159,38 @@ main {
   color: var(--on-primary);
 }
 
+.button.danger {
+  background: var(--danger);
+  color: var(--on-primary);
+}
+
+label {
+  font-weight: 600;
+}
+
+input {
+  min-height: 52px;
+  padding-inline: 14px;
+  border: 1px solid var(--text-secondary);
+  border-radius: 12px;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-size: 1rem;
+}
+
+.error {
+  color: var(--danger);
+}
+
 .stores {
   display: flex;
   flex-wrap: wrap;
   gap: 12px;
 }
 
-ol {
+ol,
+ul {
   display: grid;
   gap: 6px;
   padding-inline-start: 22px;
