@@ -4,6 +4,8 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
+from django.contrib.admin.widgets import AutocompleteSelect
+from django.core.exceptions import ValidationError
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.http import HttpRequest
@@ -27,6 +29,19 @@ LIMITS_BY_FIELD_CLASS: dict[type[Any], tuple[Any, Any]] = {
 }
 
 
+class ValidatedAutocompleteSelect(AutocompleteSelect):
+    """Django's widget looks a rejected value up again, which raises for a malformed key."""
+
+    def optgroups(self, name: str, value: list[str], attrs: Any = None) -> Any:
+        choices: Any = self.choices
+        try:
+            for key in value:
+                choices.field.to_python(key)
+        except ValidationError:
+            value = []
+        return super().optgroups(name, value, attrs)
+
+
 class BaseAdmin(ModelAdmin):
     """The base of every back-office page."""
 
@@ -43,6 +58,11 @@ class BaseAdmin(ModelAdmin):
         include_blank = db_field.blank or not db_field.has_default()
         kwargs.setdefault("choices", db_field.get_choices(include_blank, [("", "—")]))
         return super().formfield_for_choice_field(db_field, request, **kwargs)
+
+    def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        if db_field.name in self.autocomplete_fields:
+            kwargs["widget"] = ValidatedAutocompleteSelect(db_field, self.admin_site)
+        return super().formfield_for_foreignkey(db_field, request, **kwargs)
 
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if isinstance(db_field, models.URLField):

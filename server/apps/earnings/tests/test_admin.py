@@ -112,12 +112,21 @@ def test_added_commission_reaches_the_balance(api, partner):
         ("currency", "usd"),
         ("period_date", "0001-01-01"),
         ("partner", "00000000-0000-4000-8000-000000000000"),
+        ("partner", "not-a-uuid"),
         ("platform", "a\x00b"),
         ("type", ""),
     ],
 )
 def test_commission_form_names_the_invalid_field(partner, field, value):
     assert add_commission(partner, **{field: value}) == [field]
+
+
+def test_list_filter_with_a_malformed_partner_id_is_not_a_server_error():
+    url = get_admin_url(Commission, "changelist")
+
+    response = create_staff_client().get(url, {"partner__id__exact": "not-a-uuid"}, follow=True)
+
+    assert response.status_code == 200
 
 
 def test_commission_form_refuses_a_repeated_external_id(partner):
