@@ -5,7 +5,7 @@ import { useDeleteAccountMutation } from '../../../data/api';
 import { discardSession } from '../../../data/session/sessionThunks';
 import { ReauthenticationStep } from '../../components/auth/ReauthenticationStep';
 import { useProtectedSubmit } from '../../components/auth/useProtectedSubmit';
-import { showToast } from '../../components/common';
+import { ErrorNotice, showToast } from '../../components/common';
 import { Checkbox, SubmitButton } from '../../components/forms';
 import { Screen, ScreenScrollView, StackHeader } from '../../components/layout';
 import { DeletionConsequences } from '../../components/profile/DeletionConsequences';
@@ -30,12 +30,17 @@ export const DeleteAccountScreen: FC = () => {
     await dispatch(discardSession({ hasExpired: false }));
     showToast(t('profile.deletion.done'));
   });
+  const errorMessage = form.formState.errors.root?.message;
 
   if (reauthentication) {
     return <ReauthenticationStep {...reauthentication} message={t('profile.deletion.reason')} />;
   }
   return (
-    <Screen header={<StackHeader title={t('profile.deletion.title')} />}>
+    <Screen
+      header={<StackHeader title={t('profile.deletion.title')} />}
+      // Reauthentication returns to the top of the page, far from the button.
+      footer={errorMessage !== undefined && <ErrorNotice message={errorMessage} />}
+    >
       <ScreenScrollView queries={[query]}>
         <QueryView query={query} skeleton={<RowsSkeleton count={5} />}>
           {summary => (
@@ -48,6 +53,7 @@ export const DeleteAccountScreen: FC = () => {
                 error={fieldState.error?.message}
               />
               <SubmitButton
+                hidesError
                 control={form.control}
                 variant="danger"
                 icon="trash-2"
