@@ -37,6 +37,9 @@ export const formatMoney = (money: Money): string => {
   return attachCurrency(groupDigits(integer) + (shownFraction && `.${shownFraction}`), money);
 };
 
+/** One amount per currency: `$12.00, €3.50`. */
+export const formatMoneyList = (amounts: Money[]): string => amounts.map(formatMoney).join(', ');
+
 /** For limits and rates: `$500` rather than `$500.00`, while `$12.50` keeps its cents. */
 export const formatShortMoney = (money: Money): string =>
   formatMoney({ ...money, amount: money.amount.replace(/\.0+$/, '') });

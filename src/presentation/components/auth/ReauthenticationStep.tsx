@@ -6,7 +6,7 @@ import { reauthenticateWithPassword } from '../../../data/session/passwordThunks
 import { useAccount } from '../../hooks/useAccount';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useAppDispatch } from '../../redux/hooks';
-import { Notice } from '../common';
+import { ErrorNotice } from '../common';
 import { SubmitButton } from '../forms';
 import { FormScrollView, Screen } from '../layout';
 import { AccountPasswordField } from './fields';
@@ -62,9 +62,7 @@ export const ReauthenticationStep: FC<Props> = ({ message, onSuccess, onCancel }
             <ForgotPasswordButton email={email} />
           </>
         )}
-        {flow.errorMessage !== null && (
-          <Notice tone="danger" icon="circle-alert" message={flow.errorMessage} />
-        )}
+        {flow.errorMessage !== null && <ErrorNotice message={flow.errorMessage} />}
         <ProviderButtons providers={providers} flow={flow} />
       </FormScrollView>
     </Screen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useAppSelector } from '../../redux/hooks';
 import { CONTROL_HEIGHT, radius } from '../../theme';
-import { Button, Column, Notice } from '../common';
+import { Button, Column, ErrorNotice, Notice } from '../common';
 import { Skeleton, SkeletonBlock } from '../skeletons';
 import { ProviderButtons } from './ProviderButtons';
 import { useOauth } from './useOauth';
@@ -33,7 +33,7 @@ export const SignInOptions: FC = () => {
       {flow.errorMessage === null ? (
         hasSessionExpired && <Notice message={t('auth.welcome.sessionExpired')} />
       ) : (
-        <Notice tone="danger" icon="circle-alert" message={flow.errorMessage} />
+        <ErrorNotice message={flow.errorMessage} />
       )}
       <Button
         icon="mail"

@@ -7,8 +7,9 @@ import { Notice } from '../common';
 export const DisclosureUpdateNotice: FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { needsAcknowledgement } = useSharing();
   return (
-    useSharing().needsAcknowledgement && (
+    needsAcknowledgement && (
       <Notice
         icon="shield-alert"
         title={t('compliance.disclosure.updatedTitle')}

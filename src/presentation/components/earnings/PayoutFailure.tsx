@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactSupport } from '../../hooks/useContactSupport';
-import { Button, Card, Column, Notice, Text } from '../common';
+import { Button, Card, Column, ErrorNotice, Text } from '../common';
 
 export const PayoutFailure: FC<{ reason: string | null }> = ({ reason }) => {
   const { t } = useTranslation();
@@ -10,11 +10,7 @@ export const PayoutFailure: FC<{ reason: string | null }> = ({ reason }) => {
   const support = useContactSupport();
   return (
     <Card>
-      <Notice
-        tone="danger"
-        icon="circle-alert"
-        message={reason || t('earnings.payout.failure.noReason')}
-      />
+      <ErrorNotice message={reason || t('earnings.payout.failure.noReason')} />
       <Column gap={2}>
         <Text role="heading" weight="semiBold">
           {t('earnings.payout.failure.title')}

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Balance } from '../../../data/api';
-import { formatMoney, ZERO_MONEY } from '../../../domain/money';
+import { formatMoney, formatMoneyList, ZERO_MONEY } from '../../../domain/money';
 import { Card, Column, Figure, IconTile, Row, Text } from '../common';
 
 export const UnpaidCard: FC<{ balance: Balance }> = ({ balance }) => {
@@ -19,7 +19,7 @@ export const UnpaidCard: FC<{ balance: Balance }> = ({ balance }) => {
           <Figure variant="metric" text={formatMoney(mainMoney)} />
           {otherMoney.length > 0 && (
             <Text variant="secondary" weight="semiBold">
-              {t('common.otherCurrencies', { amounts: otherMoney.map(formatMoney).join(', ') })}
+              {t('common.otherCurrencies', { amounts: formatMoneyList(otherMoney) })}
             </Text>
           )}
         </Column>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Breakdown, BreakdownBucket } from '../../../data/api';
 import { formatDate, formatDateRange } from '../../../domain/dates';
-import { formatMoney, ZERO_MONEY } from '../../../domain/money';
+import { formatMoneyList, ZERO_MONEY } from '../../../domain/money';
 import { formatChange, getChangePercent } from '../../../domain/numbers';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { brandColors, radius } from '../../theme';
@@ -30,8 +30,7 @@ export const MonthEarningsCard: FC<{ breakdown: Breakdown }> = ({ breakdown }) =
     ? getChangePercent(Number(main.total), Number(main.previousTotal))
     : null;
   const note = main
-    ? otherMoney.length > 0 &&
-      t('common.otherCurrencies', { amounts: otherMoney.map(formatMoney).join(', ') })
+    ? otherMoney.length > 0 && t('common.otherCurrencies', { amounts: formatMoneyList(otherMoney) })
     : t('home.noEarnings');
 
   return (

@@ -52,10 +52,11 @@ const PagingStatus: FC<{ paging: Paging }> = ({ paging }) => {
 /** A virtualised screen body with the states of `QueryView` and `ScreenScrollView`. */
 export const ScreenList = <Item,>({ query, items, layout, ...props }: Props<Item>) => {
   const queries = [query, ...(props.queries ?? [])];
+  const scrollProps = useScreenScroll(queries);
   return (
     <ScreenQueriesContext value={queries}>
       <FlashList
-        {...useScreenScroll(queries)}
+        {...scrollProps}
         data={items}
         keyExtractor={props.getItemKey}
         maintainVisibleContentPosition={CONTENT_POSITION}

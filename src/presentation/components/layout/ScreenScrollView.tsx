@@ -21,14 +21,17 @@ export const ScreenScrollView: FC<PropsWithChildren<ScreenQueryProps>> = ({
   queries = [],
   offlineHint,
   children,
-}) => (
-  <ScrollView {...useScreenScroll(queries)}>
-    <Column>
-      <StaleDataNotice queries={queries} offlineHint={offlineHint} />
-      <ScreenQueriesContext value={queries}>{children}</ScreenQueriesContext>
-    </Column>
-  </ScrollView>
-);
+}) => {
+  const scrollProps = useScreenScroll(queries);
+  return (
+    <ScrollView {...scrollProps}>
+      <Column>
+        <StaleDataNotice queries={queries} offlineHint={offlineHint} />
+        <ScreenQueriesContext value={queries}>{children}</ScreenQueriesContext>
+      </Column>
+    </ScrollView>
+  );
+};
 
 /** Keeps the focused field above the keyboard and the screen's footer. */
 export const FormScrollView: FC<PropsWithChildren> = ({ children }) => {

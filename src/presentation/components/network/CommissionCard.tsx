@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMoney, ZERO_MONEY, type Money } from '../../../domain/money';
+import { formatMoneyList, ZERO_MONEY, type Money } from '../../../domain/money';
 import { AnimatedMoney, GradientCard, Text } from '../common';
 
 export const COMMISSION_CARD_HEIGHT = 120;
@@ -23,7 +23,7 @@ export const CommissionCard: FC<Props> = ({ label, commissions, note }) => {
       <AnimatedMoney money={mainMoney} color="onGradient" />
       {otherMoney.length > 0 && (
         <Text weight="semiBold" color="onGradient">
-          {t('common.otherCurrencies', { amounts: otherMoney.map(formatMoney).join(', ') })}
+          {t('common.otherCurrencies', { amounts: formatMoneyList(otherMoney) })}
         </Text>
       )}
       <Text variant="secondary" color="onGradientSecondary">

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Network } from '../../../data/api';
-import { formatMoney } from '../../../domain/money';
+import { formatMoneyList } from '../../../domain/money';
 import { formatCount } from '../../../domain/numbers';
 import { usePeriodLabel } from '../../hooks/usePeriodLabel';
 import { radius } from '../../theme';
@@ -29,7 +29,7 @@ export const NetworkSummary: FC<{ network: Network }> = ({ network }) => {
         <Notice
           tone="neutral"
           message={t('network.unattributed', {
-            amounts: unattributedCommissions.map(formatMoney).join(', '),
+            amounts: formatMoneyList(unattributedCommissions),
           })}
         />
       )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { requestLimits, type SubPartner } from '../../../data/api';
+import { requestLimits } from '../../../data/api';
+import { getItemId } from '../../../utils/getItemId';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -8,8 +9,6 @@ import type { SortSelection } from './SortPicker';
 
 const SEARCH_DELAY_MS = 250;
 const MAX_SEARCH_LENGTH = requestLimits.ProfileChangesRequest.displayName.maxLength;
-
-export const getSubPartnerKey = (subPartner: SubPartner): string => subPartner.id;
 
 /** Holds the Network tab's filters and queries. */
 export const useNetwork = () => {
@@ -25,7 +24,7 @@ export const useNetwork = () => {
   const listQuery = usePagedQuery(
     'getNetwork',
     { ...period, ...sort, ...(search ? { search } : {}) },
-    getSubPartnerKey,
+    getItemId,
   );
 
   return {

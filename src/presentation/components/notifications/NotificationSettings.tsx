@@ -16,6 +16,7 @@ const TopicSwitch: FC<{ topic: keyof Settings; icon: IconName }> = ({ topic, ico
   const { permission, requestPermission } = usePushPermission();
   const saveProfile = useSaveProfile();
   const [pendingValue, setPendingValue] = useState(false);
+  const isOffline = useIsOffline();
 
   const saveSetting = useAction(async (isOn: boolean) => {
     setPendingValue(isOn);
@@ -31,7 +32,7 @@ const TopicSwitch: FC<{ topic: keyof Settings; icon: IconName }> = ({ topic, ico
       title={t(`notifications.${topic}.title`)}
       subtitle={t(`notifications.${topic}.subtitle`)}
       isOn={saveSetting.isRunning ? pendingValue : notificationSettings[topic]}
-      disabled={useIsOffline()}
+      disabled={isOffline}
       onChange={saveSetting.run}
     />
   );

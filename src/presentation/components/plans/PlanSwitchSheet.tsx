@@ -5,7 +5,7 @@ import { formatDate } from '../../../domain/dates';
 import { useAction } from '../../hooks/useAction';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../redux/hooks';
-import { Notice } from '../common';
+import { ErrorNotice, OfflineNotice } from '../common';
 import { ConfirmSheet, type SheetProps } from '../sheets';
 import { PlanTransition } from './PlanTransition';
 import { usePlanSwitch } from './usePlanSwitch';
@@ -73,17 +73,8 @@ export const PlanSwitchSheet: FC<Props> = ({ plan, overview, isOpen, onClose }) 
       }}
     >
       <PlanTransition currentPlan={currentPlan} planSwitch={blockingSwitch ?? newSwitch} />
-      {isOffline && (
-        <Notice
-          tone="warning"
-          icon="wifi-off"
-          title={t('common.offline.title')}
-          message={t('plans.offlineHint')}
-        />
-      )}
-      {!isOffline && errorMessage !== undefined && (
-        <Notice tone="danger" icon="circle-alert" message={errorMessage} />
-      )}
+      {isOffline && <OfflineNotice message={t('plans.offlineHint')} />}
+      {!isOffline && errorMessage !== undefined && <ErrorNotice message={errorMessage} />}
     </ConfirmSheet>
   );
 };

@@ -13,8 +13,9 @@ interface Props {
 /** The two plans of a switch, with the last day of one and the first day of the other. */
 export const PlanTransition: FC<Props> = ({ currentPlan, planSwitch: { plan, effectiveDate } }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Row accessible gap={8} style={useStyles().box}>
+    <Row accessible gap={8} style={styles.box}>
       <Column gap={0} fill>
         <Text variant="secondary" color="textSecondary">
           {t('plans.until', { date: formatDate(addDays(effectiveDate, -1), 'D MMM') })}

@@ -1,10 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DeletionSummary, PartnerDeletionSummary } from '../../../data/api';
-import { formatMoney, type Money } from '../../../domain/money';
+import { formatMoneyList } from '../../../domain/money';
 import { IconTile, ListRow, Notice, RowGroup, SectionHeader } from '../common';
-
-const listAmounts = (amounts: Money[]): string => amounts.map(formatMoney).join(', ');
 
 const DeletionWarnings: FC<{ partner: PartnerDeletionSummary }> = ({ partner }) => {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ const DeletionWarnings: FC<{ partner: PartnerDeletionSummary }> = ({ partner }) 
           icon="clock"
           title={t('profile.deletion.pendingPayouts', {
             count: pendingPayoutCount,
-            amounts: listAmounts(pendingPayoutTotals),
+            amounts: formatMoneyList(pendingPayoutTotals),
           })}
           message={t('profile.deletion.pendingPayoutsEffect')}
         />
@@ -26,7 +24,7 @@ const DeletionWarnings: FC<{ partner: PartnerDeletionSummary }> = ({ partner }) 
         <Notice
           tone="warning"
           icon="wallet"
-          title={t('profile.deletion.unpaidEarnings', { amounts: listAmounts(unpaidEarnings) })}
+          title={t('profile.deletion.unpaidEarnings', { amounts: formatMoneyList(unpaidEarnings) })}
           message={t('profile.deletion.unpaidEarningsEffect')}
         />
       )}

@@ -17,6 +17,7 @@ const SNAP_POINTS = ['88%'];
 const SearchableOptions = <Value extends string>(props: Props<Value>) => {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const padding = useSheetPadding();
   const matches = props.options.filter(option =>
     matchesSearch(search, [option.label, option.description ?? null]),
   );
@@ -46,7 +47,7 @@ const SearchableOptions = <Value extends string>(props: Props<Value>) => {
         data={matches}
         keyExtractor={(option: Option<Value>) => option.value}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useSheetPadding()}
+        contentContainerStyle={padding}
         initialNumToRender={14}
         renderItem={({ item }: { item: Option<Value> }) => (
           <OptionRow option={item} isSelected={item.value === props.value} onSelect={selectValue} />

@@ -35,12 +35,13 @@ const RankingReason: FC<{ item: ContentItem }> = ({ item: { matchedStage, matche
 export const ContentCard: FC<Props> = ({ item, isSaved, onToggleSaved, sharing }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOffline = useIsOffline();
   const saveButton = (
     <IconButton
       icon={isSaved ? 'bookmark-check' : 'bookmark'}
       variant={isSaved ? 'tinted' : 'outline'}
       label={t(isSaved ? 'toolkit.content.unsave' : 'toolkit.content.save', { title: item.title })}
-      disabled={useIsOffline()}
+      disabled={isOffline}
       onPress={onToggleSaved}
     />
   );

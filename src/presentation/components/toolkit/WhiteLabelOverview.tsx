@@ -16,6 +16,7 @@ const RECENT_REQUEST_COUNT = 3;
 const TemplateCard: FC<{ template: AppTemplate }> = ({ template }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   return (
     <ArtworkCard imageUrl={template.imageUrl}>
       <Column gap={2}>
@@ -39,7 +40,7 @@ const TemplateCard: FC<{ template: AppTemplate }> = ({ template }) => {
         icon="paintbrush"
         label={t('toolkit.whiteLabel.customise')}
         accessibilityLabel={t('toolkit.whiteLabel.customiseLabel', { name: template.name })}
-        disabled={useIsOffline()}
+        disabled={isOffline}
         onPress={() => navigation.navigate('WhiteLabelForm', { templateId: template.id })}
       />
     </ArtworkCard>

@@ -13,9 +13,10 @@ export const WelcomeScreen: FC = () => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      {isFocused && <StatusBar barStyle="light-content" />}
       <View style={[styles.hero, { paddingTop: insets.top + 28 }]}>
         <Gradient colors={brandColors.gradient} />
         <Column style={styles.heroText}>

@@ -1,23 +1,21 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Payout } from '../../../data/api';
+import { getItemId } from '../../../utils/getItemId';
 import { EmptyState } from '../../components/common';
 import { PayoutRow } from '../../components/earnings/PayoutRow';
 import { Screen, ScreenList, StackHeader } from '../../components/layout';
 import { RowsSkeleton } from '../../components/skeletons';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
-const getPayoutKey = (payout: Payout) => payout.id;
-
 export const PayoutsScreen: FC = () => {
   const { t } = useTranslation();
-  const query = usePagedQuery('listPayouts', {}, getPayoutKey);
+  const query = usePagedQuery('listPayouts', {}, getItemId);
   return (
     <Screen header={<StackHeader title={t('earnings.payouts.title')} />}>
       <ScreenList
         query={query}
         items={query.items}
-        getItemKey={getPayoutKey}
+        getItemKey={getItemId}
         renderItem={payout => <PayoutRow payout={payout} />}
         layout="rows"
         skeleton={<RowsSkeleton count={8} />}

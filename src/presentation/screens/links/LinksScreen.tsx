@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectLinks, type LinkFilter } from '../../../domain/linkList';
+import { getItemId } from '../../../utils/getItemId';
 import { Button, EmptyState } from '../../components/common';
 import { Screen, ScreenList, TabHeader } from '../../components/layout';
 import { LinkCard } from '../../components/links/LinkCard';
@@ -40,7 +41,7 @@ export const LinksScreen: FC = () => {
         offlineHint={t('links.offlineHint')}
         layout="cards"
         items={links}
-        getItemKey={link => link.id}
+        getItemKey={getItemId}
         renderItem={link => <LinkCard link={link} onCopy={copyLink} />}
         header={<LinkFilters filter={filter} onChange={changeFilter} />}
         skeleton={<CardsSkeleton />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getItemId } from '../../../utils/getItemId';
 import { EmptyState, IconButton, Row, Text } from '../../components/common';
 import { Screen, ScreenList, TabHeader } from '../../components/layout';
 import { EmptyNetwork } from '../../components/network/EmptyNetwork';
@@ -9,7 +10,7 @@ import { NetworkSummary, NetworkSummarySkeleton } from '../../components/network
 import { SearchHeader } from '../../components/network/SearchHeader';
 import { SortPicker } from '../../components/network/SortPicker';
 import { SubPartnerRow } from '../../components/network/SubPartnerRow';
-import { getSubPartnerKey, useNetwork } from '../../components/network/useNetwork';
+import { useNetwork } from '../../components/network/useNetwork';
 import { PeriodPicker } from '../../components/periods';
 import { QueryView } from '../../components/query';
 import { RowsSkeleton } from '../../components/skeletons';
@@ -85,7 +86,7 @@ export const NetworkScreen: FC = () => {
         queries={[summaryQuery]}
         offlineHint={hasSubPartners ? t('network.offlineHint') : undefined}
         items={listQuery.items}
-        getItemKey={getSubPartnerKey}
+        getItemKey={getItemId}
         renderItem={subPartner => (
           <SubPartnerRow
             subPartner={subPartner}

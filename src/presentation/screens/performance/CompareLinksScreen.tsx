@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { LinkResult } from '../../../data/api';
 import { PROGRAMME_CURRENCY } from '../../../domain/money';
 import { formatCount } from '../../../domain/numbers';
+import { getItemId } from '../../../utils/getItemId';
 import { Column, EmptyState, Row, SegmentedControl, Text } from '../../components/common';
 import { CurrencyPicker } from '../../components/earnings/CurrencyPicker';
 import { SearchField } from '../../components/forms';
@@ -31,7 +32,6 @@ import { usePeriodLabel } from '../../hooks/usePeriodLabel';
 import { useRouteParams } from '../../navigation/types';
 import { GUTTER } from '../../theme';
 
-const getLinkKey = (link: LinkResult) => link.id;
 const REVIEW_RULE = { minClickCount: MIN_CLICKS_FOR_REVIEW };
 
 const NoLinks: FC<{ filter: LinkFilterName; search: string }> = ({ filter, search }) => {
@@ -125,7 +125,7 @@ export const CompareLinksScreen: FC = () => {
         key={[filter, sort.metric, sort.direction, search].join()}
         query={query}
         items={links}
-        getItemKey={getLinkKey}
+        getItemKey={getItemId}
         layout="rows"
         renderItem={link => (
           <LinkTableRow

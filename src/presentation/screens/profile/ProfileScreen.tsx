@@ -17,9 +17,10 @@ export const ProfileScreen: FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { email, emailVerified } = useAccount();
+  const accountQuery = useAccountQuery();
   return (
     <Screen header={<StackHeader title={t('profile.title')} />}>
-      <ScreenScrollView queries={[useAccountQuery()]} offlineHint={t('profile.offlineHint')}>
+      <ScreenScrollView queries={[accountQuery]} offlineHint={t('profile.offlineHint')}>
         <IdentityCard />
         {email !== '' && !emailVerified && (
           <Notice

@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getItemId } from '../../../utils/getItemId';
 import { EmptyState } from '../../components/common';
 import { Screen, ScreenList, StackHeader } from '../../components/layout';
 import { RowsSkeleton } from '../../components/skeletons';
-import { getItemId } from '../../components/toolkit/getItemId';
 import { WhiteLabelRow } from '../../components/toolkit/WhiteLabelRow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
