@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models.signals import post_migrate
 
 from apps.referrals.selectors.links import get_default_link
+from tests.back_office import create_staff_client
 from tests.clients import create_api_client
 from tests.factories import PartnerFactory
 
@@ -62,3 +63,8 @@ def api(partner):
 @pytest.fixture
 def anonymous_api(db):
     return create_api_client()
+
+
+@pytest.fixture
+def staff(db):
+    return create_staff_client()

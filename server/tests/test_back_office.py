@@ -26,11 +26,6 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def staff():
-    return create_staff_client()
-
-
-@pytest.fixture
 def seeded_rows():
     seed_programme()
     seed_toolkit_catalogue()

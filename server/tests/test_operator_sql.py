@@ -4,11 +4,12 @@ import re
 
 import pytest
 from django.conf import settings
-from django.db import IntegrityError, connection
+from django.db import IntegrityError
 
 from apps.earnings.models import Commission, Payout
 from apps.referrals.models import FunnelEvent
 from apps.toolkit.tests.factories import SponsorshipRequestFactory
+from tests.database import execute_sql
 from tests.factories import LinkFactory, PartnerFactory, PayoutFactory
 
 GUIDE = (settings.BASE_DIR.parent / "docs" / "operator-guide.md").read_text()
@@ -35,19 +36,16 @@ def insert_row(partner, link):
     def insert(table, **changes):
         row = shared | columns_by_table[table] | changes
         placeholders = ", ".join(["%s"] * len(row))
-        execute(f"INSERT INTO {table} ({', '.join(row)}) VALUES ({placeholders})", [*row.values()])
+        execute_sql(
+            f"INSERT INTO {table} ({', '.join(row)}) VALUES ({placeholders})", [*row.values()]
+        )
 
     return insert
 
 
-def execute(sql, parameters=None):
-    with connection.cursor() as cursor:
-        cursor.execute(sql, parameters)
-
-
 def run_examples(*titles):
     for title in titles:
-        execute(EXAMPLES[title])
+        execute_sql(EXAMPLES[title])
 
 
 def fetch_total(api):
@@ -91,7 +89,7 @@ def test_commission_loaded_twice_counts_once(api):
 def test_reload_corrects_a_commission(api):
     run_examples("Load commissions")
 
-    execute(EXAMPLES["Load commissions"].replace("25.00", "27.50"))
+    execute_sql(EXAMPLES["Load commissions"].replace("25.00", "27.50"))
 
     assert fetch_total(api) == "27.50"
 
@@ -208,4 +206,4 @@ def test_repeated_external_id_is_refused(insert_row, table):
 )
 def test_bad_partner_update_is_refused_by_a_named_constraint(partner, assignment, constraint):
     with pytest.raises(IntegrityError, match=constraint):
-        execute(f"UPDATE partner SET {assignment}")
+        execute_sql(f"UPDATE partner SET {assignment}")

@@ -12,8 +12,9 @@ from django.utils import formats
 
 from apps.compliance.models import RiskWarning
 from apps.compliance.selectors.warnings import filter_due_for_review
-from apps.core.admin_base import build_list_url, format_money
+from apps.core.admin_base import build_list_url
 from apps.core.admin_navigation import get_page_urls
+from apps.core.formatting import format_amount_with_code
 from apps.earnings.models import Payout, PayoutStatus
 from apps.partners.models import Partner, PartnerStatus
 from apps.toolkit.models import OPEN_STATUSES, SponsorshipRequest, WhiteLabelRequest
@@ -56,7 +57,7 @@ def list_queues() -> list[Queue]:
             "Pending payouts",
             Payout.objects.filter(status=PayoutStatus.PENDING).order_by("created_at"),
             {"status__exact": PayoutStatus.PENDING},
-            lambda row: (str(row.partner), format_money(row.amount, row.currency)),
+            lambda row: (str(row.partner), format_amount_with_code(row.amount, row.currency)),
         ),
         Queue(
             "Risk warnings due for review",

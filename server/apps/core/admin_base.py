@@ -1,5 +1,5 @@
+from collections.abc import Sequence
 from datetime import UTC, datetime
-from decimal import Decimal
 from typing import Any
 
 from django import forms
@@ -14,8 +14,8 @@ from django.utils.html import format_html
 from unfold.admin import ModelAdmin
 from unfold.paginator import InfinitePaginator
 
-from apps.core.models import AMOUNT_LIMIT, Currency
-from apps.core.money import round_amount
+from apps.core.formatting import format_amount_with_code
+from apps.core.models import AMOUNT_LIMIT
 from apps.core.periods import EARLIEST_DATE, LATEST_DATE
 
 # The limits of the database's constraints, which would otherwise be reported without a field.
@@ -32,7 +32,7 @@ LIMITS_BY_FIELD_CLASS: dict[type[Any], tuple[Any, Any]] = {
 class ValidatedAutocompleteSelect(AutocompleteSelect):
     """Django's widget looks a rejected value up again, which raises for a malformed key."""
 
-    def optgroups(self, name: str, value: list[str], attrs: Any = None) -> Any:
+    def optgroups(self, name: str, value: Sequence[str], attrs: Any = None) -> Any:
         choices: Any = self.choices
         try:
             for key in value:
@@ -117,11 +117,7 @@ class OperatorRowAdmin(BaseAdmin):
 
     @admin.display(description="Amount")
     def show_amount(self, row: Any) -> str | None:
-        return None if row.amount is None else format_money(row.amount, row.currency)
-
-
-def format_money(amount: Decimal, currency: Currency) -> str:
-    return f"{round_amount(amount, currency.decimal_places):,f} {currency.code}"
+        return None if row.amount is None else format_amount_with_code(row.amount, row.currency)
 
 
 def build_list_url(model_label: str, **filters: Any) -> str:

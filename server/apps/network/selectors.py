@@ -1,4 +1,4 @@
-from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
@@ -24,9 +24,9 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from apps.core.models import create_amount_field
-from apps.core.money import Money, allocate_total
+from apps.core.money import Money
 from apps.core.periods import Period
-from apps.core.selectors import get_decimal_places_by_currency, round_totals
+from apps.core.selectors import allocate_by_currency
 from apps.earnings.models import CommissionType
 from apps.earnings.selectors.commissions import filter_commissions
 from apps.partners.models import Partner, TierRule
@@ -61,23 +61,15 @@ def list_sub_partners(*, partner: Partner) -> QuerySet[Partner]:
 
 def get_network_summary(*, partner: Partner, period: Period) -> NetworkSummary:
     """Return the network commissions of the master `partner`, largest currency total first."""
-    sums = _sum_commissions_by_sub_partner(partner, period)
-    decimal_places = get_decimal_places_by_currency()
-    totals = round_totals(
-        {currency: sum(amounts.values(), Decimal()) for currency, amounts in sums.items()},
-        decimal_places,
+    totals, commissions_by_id = allocate_by_currency(
+        _sum_commissions_by_sub_partner(partner, period)
     )
-    commissions_by_id: dict[UUID | None, list[Money]] = defaultdict(list)
-    for total in totals:
-        amounts = allocate_total(total.amount, sums[total.currency], decimal_places[total.currency])
-        for sub_partner_id, amount in amounts.items():
-            commissions_by_id[sub_partner_id].append(Money(total.currency, amount))
     return NetworkSummary(
         period=period,
         sub_partner_count=list_sub_partners(partner=partner).count(),
         commissions=totals,
         commissions_by_sub_partner={key: value for key, value in commissions_by_id.items() if key},
-        unattributed_commissions=commissions_by_id[None],
+        unattributed_commissions=commissions_by_id.get(None, []),
     )
 
 
@@ -136,12 +128,12 @@ def _list_sub_partners_with_counts(partner: Partner) -> QuerySet[Partner]:
 
 def _sum_commissions_by_sub_partner(
     partner: Partner, period: Period
-) -> dict[str, dict[UUID | None, Decimal]]:
-    """Map currency, then sub-partner id, to a sum. Any other source has the key `None`."""
+) -> Iterable[tuple[str, UUID | None, Decimal]]:
+    """Return rows of currency, sub-partner id and sum. Any other source has the id `None`."""
     sub_partner_id = Case(
         When(source_partner__in=list_sub_partners(partner=partner), then="source_partner")
     )
-    rows = (
+    return (
         filter_commissions(partner=partner, period=period)
         .filter(type=CommissionType.NETWORK)
         .annotate(sub_partner_id=sub_partner_id)
@@ -149,10 +141,6 @@ def _sum_commissions_by_sub_partner(
         .annotate(Sum("amount"))
         .order_by("sub_partner_id")
     )
-    sums: dict[str, dict[UUID | None, Decimal]] = defaultdict(dict)
-    for currency, key, amount in rows:
-        sums[currency][key] = amount
-    return sums
 
 
 def _build_commission_lookup(summary: NetworkSummary, currency: str | None) -> Coalesce:

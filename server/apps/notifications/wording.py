@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from apps.core.formatting import format_amount_with_code
 from apps.earnings.models import Payout, PayoutStatus
 from apps.toolkit.models import (
     SponsorshipRequest,
@@ -63,7 +64,7 @@ def build_notification_text(target: Target) -> NotificationText | None:
         case Payout():
             # A clawback or an empty payout puts no money in the account.
             templates = PAYOUT_TEMPLATES if target.rounded_amount > 0 else {}
-            subject = f"{target.rounded_amount:,f} {target.currency_id}"
+            subject = format_amount_with_code(target.amount, target.currency)
         case WhiteLabelRequest():
             templates, subject = WHITE_LABEL_TEMPLATES, f"“{target.app_name}”"
         case SponsorshipRequest():

@@ -4,6 +4,7 @@ from django.db import transaction
 from django.db.models import F
 
 from apps.core.errors import RuleError
+from apps.core.formatting import format_date
 from apps.core.periods import get_current_date
 from apps.partners.models import Partner, Plan
 from apps.partners.selectors import (
@@ -30,7 +31,7 @@ def request_plan_switch(
         raise RuleError(field="plan_id", code="plan_unchanged", message=message)
     if effective_date not in (None, switch.effective_date):
         message = (
-            f"A switch would now start on {_format_date(switch.effective_date)}. "
+            f"A switch would now start on {format_date(switch.effective_date)}. "
             "Check the date and confirm again."
         )
         raise RuleError(field="effective_date", code="effective_date_changed", message=message)
@@ -65,7 +66,7 @@ def _require_no_pending_switch(partner: Partner) -> None:
     if switch := find_pending_plan_switch(partner=partner):
         message = (
             f"You’re already switching to {switch.plan.name} on "
-            f"{_format_date(switch.effective_date)}. Cancel that switch first."
+            f"{format_date(switch.effective_date)}. Cancel that switch first."
         )
         raise RuleError(field="plan_id", code="switch_pending", message=message)
 
@@ -76,7 +77,3 @@ def _get_offered_plan(partner: Partner, plan_id: str) -> Plan:
         message = "That plan isn’t available on your account."
         raise RuleError(field="plan_id", code="plan_unavailable", message=message)
     return plan
-
-
-def _format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"

@@ -8,15 +8,10 @@ from django.utils.html import strip_tags
 from apps.compliance.models import FeatureRule, RiskWarning
 from apps.compliance.services import acknowledge_disclosure
 from apps.core.periods import get_current_date
-from tests.back_office import create_staff_client, get_admin_url, submit_form
+from tests.back_office import get_admin_url, submit_form
 from tests.factories import PartnerFactory
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def staff():
-    return create_staff_client()
 
 
 def read_page_text(client, row):

@@ -1,11 +1,11 @@
 import secrets
 
-from django.db import connection
 from django.utils import timezone
 
 from apps.notifications.models import PushDelivery
 from dev.server.push.devices import devices
 from tests.clients import create_api_client
+from tests.database import execute_sql
 from tests.factories import PayoutFactory
 
 
@@ -19,11 +19,6 @@ def register_device(partner, platform="ios", token=None):
     body = {"platform": platform, "token": token}
     assert create_api_client(partner.user).put("/push-token", body).status_code == 204
     return devices[token]
-
-
-def execute_sql(statement, parameters=None):
-    with connection.cursor() as cursor:
-        cursor.execute(statement, parameters)
 
 
 def update_status(row, status):

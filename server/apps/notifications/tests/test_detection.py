@@ -13,12 +13,12 @@ from apps.notifications.services.outbox import BATCH_SIZE, process_status_change
 from apps.notifications.tasks import deliver_notifications
 from apps.notifications.tests.helpers import (
     credit_payout,
-    execute_sql,
     list_titles,
     register_device,
     update_status,
 )
 from apps.toolkit.tests.factories import SponsorshipRequestFactory, WhiteLabelRequestFactory
+from tests.database import execute_sql
 from tests.factories import PartnerFactory, PayoutFactory
 
 LOAD_PAYOUTS = """

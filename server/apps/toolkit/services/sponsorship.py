@@ -4,10 +4,12 @@ from decimal import Decimal
 from django.db import transaction
 
 from apps.core.errors import RuleError
+from apps.core.formatting import format_date
 from apps.core.periods import LATEST_DATE
 from apps.partners.models import Partner
 from apps.partners.selectors import find_by_idempotency_key
 from apps.partners.services import lock_partner
+from apps.toolkit.formatting import format_sponsorship_cap
 from apps.toolkit.models import SponsorshipRequest
 from apps.toolkit.selectors.sponsorship import (
     SponsorshipLimits,
@@ -69,7 +71,7 @@ def _check_event_date(event_date: date, limits: SponsorshipLimits) -> None:
     if event_date < earliest_date:
         message = (
             f"We need {limits.min_notice_days} days’ notice. "
-            f"Choose {earliest_date.day} {earliest_date:%b %Y} or later."
+            f"Choose {format_date(earliest_date)} or later."
         )
         raise RuleError(field="event_date", code="event_too_soon", message=message)
     if event_date > LATEST_DATE:
@@ -80,11 +82,7 @@ def _check_event_date(event_date: date, limits: SponsorshipLimits) -> None:
 def _check_amount(amount: Decimal, limits: SponsorshipLimits) -> None:
     if amount <= limits.cap:
         return
-    message = f"Your {limits.tier.label} limit is {_format_dollars(limits.cap)}."
+    message = f"Your {limits.tier.label} limit is {format_sponsorship_cap(limits.cap)}."
     if upgrade := limits.upgrade:
-        message += f" {upgrade} raises it to {_format_dollars(upgrade.sponsorship_cap)}."
+        message += f" {upgrade} raises it to {format_sponsorship_cap(upgrade.sponsorship_cap)}."
     raise RuleError(field="amount", code="amount_over_cap", message=message)
-
-
-def _format_dollars(amount: Decimal) -> str:
-    return f"${amount:,.2f}".removesuffix(".00")

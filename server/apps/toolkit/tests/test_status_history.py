@@ -1,7 +1,8 @@
 import pytest
-from django.db import IntegrityError, connection
+from django.db import IntegrityError
 
 from apps.toolkit.tests.factories import SponsorshipRequestFactory, WhiteLabelRequestFactory
+from tests.database import execute_sql
 
 REQUEST_KINDS = {
     "/whitelabel": WhiteLabelRequestFactory,
@@ -20,8 +21,7 @@ def row(path, partner):
 
 
 def update_by_sql(row, assignments):
-    with connection.cursor() as cursor:
-        cursor.execute(f"UPDATE {row._meta.db_table} SET {assignments} WHERE id = %s", [row.id])
+    execute_sql(f"UPDATE {row._meta.db_table} SET {assignments} WHERE id = %s", [row.id])
 
 
 def fetch_statuses(api, path, row):
