@@ -1,4 +1,6 @@
+import asyncio
 import json
+import time
 from collections.abc import AsyncGenerator
 from contextlib import aclosing
 from dataclasses import replace
@@ -22,6 +24,10 @@ from apps.core.model_client import ModelError, ToolCall, stream_completion
 MAX_TOOL_ROUNDS = 4
 MAX_CALLS_PER_ROUND = 4
 MAX_REPLY_LENGTH = 6000
+# Waking the event loop costs more than parsing a token, and takes the GIL from other requests.
+# After the first delta, tokens therefore collect in the socket buffer and are read in batches.
+READ_WINDOW_SECONDS = 0.02
+READ_PAUSE_SECONDS = 0.25
 OMISSION_NOTE = "I left out a part of this answer that I couldn’t confirm."
 
 
@@ -67,6 +73,7 @@ class _Conversation:
         self.risk_warning = ""
         self.text = ""
         self.has_omission = False
+        self.read_deadline = 0.0
 
     def prepare(self) -> Answer | None:
         """Return the fixed answer to a question that must not reach the model."""
@@ -101,6 +108,7 @@ class _Conversation:
                     raise ModelError(f"The model's reply exceeds {MAX_REPLY_LENGTH} characters.")
                 for sentence in filter(self._accept_sentence, sentences):
                     yield self.add_text(grounding.simplify_markup(sentence))
+                await self._pause_between_batches()
         if unfinished_text and self._accept_sentence(unfinished_text):
             separator = "\n\n" if calls else ""
             yield self.add_text(grounding.simplify_markup(unfinished_text) + separator)
@@ -128,6 +136,13 @@ class _Conversation:
     def add_text(self, text: str) -> Delta:
         self.text += text
         return Delta(text)
+
+    async def _pause_between_batches(self) -> None:
+        if time.monotonic() < self.read_deadline:
+            return
+        if self.text:
+            await asyncio.sleep(READ_PAUSE_SECONDS)
+        self.read_deadline = time.monotonic() + READ_WINDOW_SECONDS
 
     def _accept_sentence(self, sentence: str) -> bool:
         if grounding.is_acceptable(sentence, self.grounded_figures):

@@ -1,6 +1,7 @@
 """Describes the tools to the model, and validates and runs its calls."""
 
 import json
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -42,23 +43,7 @@ class ToolArgumentsSerializer(OptionalPeriodSerializer):
 
 
 def describe_tools(context: ToolContext) -> list[dict[str, Any]]:
-    fields = ToolArgumentsSerializer().fields
-    return [
-        {
-            "type": "function",
-            "function": {
-                "name": name,
-                "description": tool.description,
-                "parameters": {
-                    "type": "object",
-                    "properties": {key: _describe_field(fields[key]) for key in tool.arguments},
-                    "additionalProperties": False,
-                },
-            },
-        }
-        for name, tool in TOOLS.items()
-        if tool.is_available(context)
-    ]
+    return [_describe_tool(name) for name, tool in TOOLS.items() if tool.is_available(context)]
 
 
 def run_tool_call(context: ToolContext, call: ToolCall) -> Answer:
@@ -66,6 +51,23 @@ def run_tool_call(context: ToolContext, call: ToolCall) -> Answer:
     if tool is None or not tool.is_available(context):
         raise ToolCallError(f"There is no tool named {call.name!r}.")
     return tool.run(context, _build_filters(context, _parse_arguments(call, tool.arguments)))
+
+
+@cache
+def _describe_tool(name: str) -> dict[str, Any]:
+    tool, fields = TOOLS[name], ToolArgumentsSerializer().fields
+    return {
+        "type": "function",
+        "function": {
+            "name": name,
+            "description": tool.description,
+            "parameters": {
+                "type": "object",
+                "properties": {key: _describe_field(fields[key]) for key in tool.arguments},
+                "additionalProperties": False,
+            },
+        },
+    }
 
 
 def _describe_field(field: serializers.Field[Any, Any, Any, Any]) -> dict[str, Any]:

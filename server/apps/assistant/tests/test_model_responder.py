@@ -4,6 +4,7 @@ import pytest
 
 from apps.assistant.database import run_with_database
 from apps.assistant.models import ChatMessage
+from apps.assistant.responders import model
 from apps.assistant.responders.model import MAX_TOOL_ROUNDS, OMISSION_NOTE
 from apps.assistant.tools.registry import TOOLS
 from apps.compliance.models import FeatureRule
@@ -33,6 +34,27 @@ async def test_model_writes_reply_from_tool_result(read_reply, fake_model):
 
     assert stream.text == stream.message["text"] == fake_model.scripted_text
     assert [card["type"] for card in stream.message["cards"]] == ["earnings"]
+
+
+async def test_first_delta_precedes_any_read_pause(open_stream, fake_model, monkeypatch):
+    monkeypatch.setattr(model, "READ_WINDOW_SECONDS", 0)
+    monkeypatch.setattr(model, "READ_PAUSE_SECONDS", 3600)
+    fake_model.scripted_text = "Here it is. You earned $120.50 so far. Nice work."
+
+    stream = await (await open_stream(QUESTION)).read_until_delta()
+    await stream.disconnect()
+
+    assert stream.text == "Here it is. "
+
+
+async def test_read_pauses_lose_no_text(read_reply, fake_model, monkeypatch):
+    monkeypatch.setattr(model, "READ_WINDOW_SECONDS", 0)
+    monkeypatch.setattr(model, "READ_PAUSE_SECONDS", 0.01)
+    fake_model.scripted_text = "Here it is. You earned $120.50 so far. Nice work."
+
+    stream = await read_reply(QUESTION)
+
+    assert stream.text == fake_model.scripted_text
 
 
 async def test_recent_history_is_sent(read_reply, fake_model):
