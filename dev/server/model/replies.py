@@ -18,6 +18,8 @@ TOOL_BY_KEYWORD = {
     "network": "get_network_summary",
 }
 DRAFT_TOPICS = ["a demo account", "position size", "a trading journal", "verification", "spreads"]
+TOKEN_LENGTH = 4
+PADDING_SENTENCE = " The stand-in model adds this sentence to lengthen its reply."
 
 _draft_indexes = count()
 
@@ -44,6 +46,13 @@ def compose_text(body: dict[str, Any]) -> str:
     if all(word in prompt for word in ("json", "title", "body", "caption")):
         return json.dumps(_compose_draft())
     return "This is the stand-in model. It repeats what the tools return."
+
+
+def split_padded_tokens(text: str, token_count: int) -> list[str]:
+    """Pad `text` to at least `token_count` tokens of `TOKEN_LENGTH` characters."""
+    length = max(len(text), token_count * TOKEN_LENGTH)
+    text = (text + PADDING_SENTENCE * token_count)[:length]
+    return [text[offset : offset + TOKEN_LENGTH] for offset in range(0, length, TOKEN_LENGTH)]
 
 
 def _compose_draft() -> dict[str, str]:

@@ -3,6 +3,7 @@
 import asyncio
 import json
 import re
+import time
 from collections import deque
 from collections.abc import AsyncIterator, Iterator
 from dataclasses import dataclass, field
@@ -12,16 +13,17 @@ from typing import Any
 from django.http import HttpRequest, HttpResponseBase, JsonResponse, StreamingHttpResponse
 from django.views.decorators.csrf import csrf_exempt
 
-from dev.server.model.replies import choose_tool_call, compose_text
+from dev.server.model.replies import choose_tool_call, compose_text, split_padded_tokens
 
-SLOW_CHUNK_INTERVAL_SECONDS = 0.25
+PACED_TOKENS_PER_SECOND = 20
+PACED_TOKEN_COUNT = 150
 FRAGMENT_LENGTH = 5
 OPENING_TEXT = "Let me look at that. "
 
 
 class Scenario(StrEnum):
     NORMAL = "stand-in"
-    SLOW = "slow"
+    PACED = "paced"
     REASONING = "reasoning"
     RATE_LIMITED = "rate-limited"
     RATE_LIMITED_ONCE = "rate-limited-once"
@@ -82,11 +84,13 @@ def _has_all_tool_results(messages: list[dict[str, Any]]) -> bool:
 
 async def _stream_frames(body: dict[str, Any]) -> AsyncIterator[str]:
     state.open_stream_count += 1
+    start = time.monotonic()
     try:
-        for frame in _generate_frames(body):
+        for count, frame in enumerate(_generate_frames(body), start=1):
             yield frame
-            if body["model"] == Scenario.SLOW:
-                await asyncio.sleep(SLOW_CHUNK_INTERVAL_SECONDS)
+            if body["model"] == Scenario.PACED:
+                # A fixed schedule keeps the rate when the process is short of CPU.
+                await asyncio.sleep(start + count / PACED_TOKENS_PER_SECOND - time.monotonic())
         if body["model"] in (Scenario.STALL, Scenario.STALL_MID_STREAM):
             await asyncio.Event().wait()
     finally:
@@ -120,8 +124,13 @@ def _generate_reply_frames(body: dict[str, Any]) -> Iterator[str]:
     if call := _find_tool_call(body):
         yield from _generate_tool_call_frames(f"call_{len(body['messages'])}", *call)
         return
-    for word in re.findall(r"\S+\s*", state.scripted_text or compose_text(body)):
-        yield _format_delta({"content": word})
+    text = state.scripted_text or compose_text(body)
+    if body["model"] == Scenario.PACED:
+        tokens = split_padded_tokens(text, PACED_TOKEN_COUNT)
+    else:
+        tokens = re.findall(r"\S+\s*", text)
+    for token in tokens:
+        yield _format_delta({"content": token})
     yield _format_delta({}, finish_reason="stop")
 
 
