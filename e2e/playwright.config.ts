@@ -43,7 +43,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'flows', testMatch: '*.spec.ts', grepInvert: /@exclusive/, teardown: 'exclusive' },
+    // These change programme-wide rows, so they run after the others have finished.
+    { name: 'exclusive', testMatch: '*.spec.ts', grep: /@exclusive/, workers: 1 },
     { name: 'screens', testMatch: 'screens/capture.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: [

@@ -18,22 +18,24 @@ const sendRequest = async (app: AppDriver, values?: Parameters<typeof fillSponso
 };
 
 test.describe('the Silver cap', () => {
-  // These tests change or read one shared row, so they run in order.
-  test.describe.configure({ mode: 'default' });
-  test.afterEach(() => setSilverCap(500));
+  test(
+    'check 7: a Silver request of 2,500 USD is refused, citing a cap of 2,000',
+    { tag: '@exclusive' },
+    async ({ app }) => {
+      await app.signInAs('acceptance');
+      await openSponsorshipForm(app);
+      await fillSponsorshipForm(app, { amount: '2,500' });
 
-  test('check 7: a Silver request of 2,500 USD is refused, citing a cap of 2,000', async ({
-    app,
-  }) => {
-    await app.signInAs('acceptance');
-    await openSponsorshipForm(app);
-    await fillSponsorshipForm(app, { amount: '2,500' });
+      setSilverCap(2000);
+      try {
+        await app.tap('Send request');
 
-    setSilverCap(2000);
-    await app.tap('Send request');
-
-    await expect(app.getByRole('alert')).toContainText('Your Silver limit is $2,000.');
-  });
+        await expect(app.getByRole('alert')).toContainText('Your Silver limit is $2,000.');
+      } finally {
+        setSilverCap(500);
+      }
+    },
+  );
 
   test('check 7: by default Silver is told its 500 and the 2,000 of Gold', async ({ app }) => {
     await app.signInAs('acceptance');

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { TextInput } from 'react-native';
+import { api } from '../../src/data/api';
 import { savePreferences } from '../../src/data/preferences';
 import { requestSession, signOut } from '../../src/data/session/sessionThunks';
 import { App } from '../../src/presentation/App';
@@ -26,6 +27,7 @@ window.preview = {
     await signOutIfSignedIn();
     await store.dispatch(requestSession('/auth/login', credentials));
   },
+  isAccountLoading: () => api.endpoints.getAccount.select()(store.getState()).isLoading,
   signOut: signOutIfSignedIn,
   setOffline,
   setAppearance: appearance => store.dispatch(savePreferences({ appearance })),

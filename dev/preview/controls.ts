@@ -9,6 +9,7 @@ export type DeviceEvent =
 export interface PreviewControls {
   deviceEvents: DeviceEvent[];
   signIn(credentials: { email: string; password: string }): Promise<void>;
+  isAccountLoading(): boolean;
   signOut(): Promise<void>;
   setOffline(isOffline: boolean): void;
   setAppearance(appearance: 'system' | 'light' | 'dark'): void;

@@ -26,7 +26,7 @@ export function listServerCommands(environment, uvicornOptions) {
   return [
     {
       name: 'api',
-      command: `poetry -C server run uvicorn dev.server.asgi:application --port ${environment.API_PORT} --lifespan off ${uvicornOptions}`,
+      command: `poetry -C server run uvicorn dev.server.asgi:application --port ${environment.API_PORT} ${uvicornOptions}`,
     },
     { name: 'worker', command: `${celery} worker --pool solo --loglevel warning` },
     { name: 'beat', command: `${celery} beat --loglevel warning` },

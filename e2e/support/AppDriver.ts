@@ -116,7 +116,9 @@ export class AppDriver {
     await this.page.evaluate(value => window.preview.setOffline(value), isOffline);
   }
 
+  /** Waits for `/me` first, because the app does not repeat a request that is still in flight. */
   async returnToForeground(): Promise<void> {
+    await this.page.waitForFunction(() => !window.preview.isAccountLoading());
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 

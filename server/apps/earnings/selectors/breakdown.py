@@ -7,7 +7,8 @@ from datetime import date
 from decimal import Decimal
 from typing import Any, NamedTuple, TypeVar
 
-from django.db.models import DateField, F, Func, QuerySet, Sum, TextChoices
+from django.db.models import DateField, F, Func, QuerySet, Sum, TextChoices, TextField, Value
+from django.db.models.functions import Cast, Coalesce
 
 from apps.core.money import allocate_total, round_amount
 from apps.core.periods import Granularity, Period
@@ -121,13 +122,12 @@ def _fetch_cells(
     column = GroupBy.TYPE if group_by == GroupBy.PERIOD else group_by
     is_daily = period.granularity == Granularity.DAY
     bucket = F("period_date") if is_daily else MonthStart("period_date")
-    rows: Iterable[Any] = commissions.values_list("currency", bucket, column.value).annotate(
-        Sum("amount")
-    )
+    # Parsing each link id into a UUID would cost more than the query.
+    key = Coalesce(Cast(column.value, TextField()), Value(NO_LINK_KEY), output_field=TextField())
+    rows: Iterable[Any] = commissions.values_list("currency", bucket, key).annotate(Sum("amount"))
     cells = defaultdict(list)
-    for currency, bucket_start, key, amount in rows:
-        cell = Cell(bucket_start, NO_LINK_KEY if key is None else str(key), amount)
-        cells[currency].append(cell)
+    for currency, *cell_values in rows:
+        cells[currency].append(Cell(*cell_values))
     return cells
 
 
