@@ -1,7 +1,7 @@
 import type { AppDriver } from './support/AppDriver';
 import { runSql } from './support/database';
 import { fillOnboarding, registerWithEmail } from './support/onboarding';
-import { buildSubPartnerSql, MAKE_MASTER_SQL, refreshUntil } from './support/programme';
+import { buildSubPartnerSql, MAKE_MASTER_SQL } from './support/programme';
 import { expect, test } from './support/test';
 
 const TWO_SUB_PARTNERS_SQL =
@@ -37,7 +37,8 @@ test('check 8: the Network tab appears with sub-partners once the role is master
   await expect(app.getTab('Network')).toBeHidden();
 
   runSql(MAKE_MASTER_SQL, { partnerId });
-  await refreshUntil(app, () => app.getTab('Network').isVisible());
+  await app.returnToForeground();
+  await app.getTab('Network').waitFor();
   await app.openTab('Network');
 
   await expectRows(app, ['Tomás Rivera', 'Chart School']);
@@ -49,7 +50,8 @@ test('the Network tab closes when the master role is removed', async ({ app }) =
   await expect(app.getText('Your commission from them')).toBeVisible();
 
   runSql(`UPDATE partner SET role = 'partner' WHERE id = :'partnerId'`, { partnerId });
-  await refreshUntil(app, () => app.getTab('Home').isVisible());
+  await app.returnToForeground();
+  await app.getTab('Home').waitFor();
 
   await expect(app.getTab('Network')).toBeHidden();
 });

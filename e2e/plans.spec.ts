@@ -2,12 +2,7 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import type { AppDriver } from './support/AppDriver';
 import { runSql } from './support/database';
-import {
-  MAKE_MASTER_SQL,
-  openPlans,
-  refreshUntil,
-  SCHEDULE_TURNOVER_SQL,
-} from './support/programme';
+import { MAKE_MASTER_SQL, openPlans, SCHEDULE_TURNOVER_SQL } from './support/programme';
 import { expect, test } from './support/test';
 
 dayjs.extend(utc);
@@ -126,7 +121,8 @@ test('the master plan appears only with the master role', async ({ app }) => {
 
   runSql(MAKE_MASTER_SQL, { partnerId });
 
-  await refreshUntil(app, () => app.getByTestId('plan:master').isVisible());
+  await app.returnToForeground();
+  await app.getByTestId('plan:master').waitFor();
 });
 
 test('offline, plans show from the cache and cannot be switched', async ({ app }) => {
@@ -148,5 +144,6 @@ test('Plans closes when the account loses plan switching', async ({ app }) => {
 
   runSql(`UPDATE partner SET status = 'under_review' WHERE id = :'partnerId'`, { partnerId });
 
-  await refreshUntil(app, () => app.getByRole('heading', 'Commission plan').isHidden());
+  await app.returnToForeground();
+  await app.getByRole('heading', 'Commission plan').waitFor({ state: 'hidden' });
 });

@@ -1,13 +1,14 @@
 import type { AppDriver } from './support/AppDriver';
 import { runSql } from './support/database';
-import { buildPointsSql, openTiers, refreshUntil } from './support/programme';
+import { buildPointsSql, openTiers } from './support/programme';
 import { expect, test } from './support/test';
 
 const raiseToSilver = async (app: AppDriver): Promise<void> => {
   const { partnerId } = await app.signInAs('new', buildPointsSql(999));
   await expect(app.getText('1 point to Silver')).toBeVisible();
   runSql(buildPointsSql(1000), { partnerId });
-  await refreshUntil(app, () => app.getByRole('dialog').isVisible());
+  await app.returnToForeground();
+  await app.getByRole('dialog').waitFor();
 };
 
 test('Tiers lists five tiers with threshold, sponsorship cap and benefits', async ({ app }) => {

@@ -7,7 +7,6 @@ import {
   MAKE_MASTER_SQL,
   openPlans,
   openTiers,
-  refreshUntil,
   SCHEDULE_TURNOVER_SQL,
 } from '../support/programme';
 import { expect } from '../support/test';
@@ -82,7 +81,8 @@ const tierScenarios: Scenario[] = [
     persona: 'new',
     open: async (app, { partnerId }) => {
       runSql(buildPointsSql(5000), { partnerId });
-      await refreshUntil(app, () => app.getByRole('dialog').isVisible());
+      await app.returnToForeground();
+      await app.getByRole('dialog').waitFor();
     },
   },
 ];

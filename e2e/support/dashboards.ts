@@ -126,7 +126,7 @@ export const getChartPoint = async (app: AppDriver, fraction: number) => {
 };
 
 export const tapChart = async (app: AppDriver, fraction: number): Promise<void> => {
-  await app.getByTestId('chart-bar').last().waitFor();
+  await app.page.getByTestId('chart-bar').last().waitFor();
   const { x, y } = await getChartPoint(app, fraction);
   await app.page.mouse.click(x, y);
 };

@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
 /** SQL fragments that use the `:'partnerId'` variable. */
@@ -27,13 +26,6 @@ export const buildSubPartnerSql = (name: string, amounts: Record<string, string>
   SELECT gen_random_uuid(), :'partnerId', id, 'network', 'MT5', value::numeric,
          key, now() AT TIME ZONE 'UTC'
   FROM sub_partner, json_each_text('${JSON.stringify(amounts)}');`;
-
-/**
- * Returns to the foreground until `isDone`. One return can miss an operator's change, because the
- * app does not repeat a request that is still in flight.
- */
-export const refreshUntil = (app: AppDriver, isDone: () => Promise<boolean>): Promise<void> =>
-  expect.poll(() => app.returnToForeground().then(isDone)).toBe(true);
 
 export const openPlans = async (app: AppDriver): Promise<void> => {
   await app.tap('Open your profile');
