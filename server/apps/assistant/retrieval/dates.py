@@ -173,6 +173,11 @@ def _build_named_day(match: Match, year: int) -> Period:
     return _create_day(date(year, _read_month(match), _read_number(match["day"])))
 
 
+def _build_latest_day_of_month(match: Match, _: int) -> Period:
+    today, day = get_current_date(), _read_number(match["day"])
+    return _create_day(get_month_start(today, -(day > today.day)).replace(day=day))
+
+
 def _build_month(match: Match, year: int) -> Period:
     return _create_months(date(year, _read_month(match), 1), 1)
 
@@ -192,11 +197,16 @@ _RULES: list[tuple[str, Callable[[Match, int], Period]]] = [
     (rf"(?P<day>{DAY}) (?:of )?(?P<month>{MONTH}){_YEAR}", _build_named_day),
     (rf"(?P<month>{MONTH}) (?:the )?(?P<day>{DAY}){_YEAR}", _build_named_day),
     (rf"last (?P<month>{MONTH})", _build_last_named_month),
-    (rf"(?:month of )?(?P<month>{MONTH})s?{_YEAR}", _build_month),
+    (rf"(?:month of )?(?P<month>{MONTH})s?(?: month)?{_YEAR}", _build_month),
     (rf"(?P<part>[qh])(?P<index>[1-4]){_YEAR}", _build_year_part),
     (
         rf"(?P<index>{'|'.join(ORDINAL_NAMES)}|[1-4](?:st|nd|rd|th)) (?P<part>quarter|half){_YEAR}",
         _build_year_part,
+    ),
+    (
+        r"(?<=the )(?P<day>\d\d?(?:st|nd|rd|th))(?: of (?:the|this) month)?"
+        r"(?=$| (?:to|and|until|till|please)\b)",
+        _build_latest_day_of_month,
     ),
     (r"day before yesterday", lambda *_: create_calendar_unit("day", -2)),
     (r"(week|month|quarter|year) before last", lambda match, _: create_calendar_unit(match[1], -2)),
@@ -216,7 +226,7 @@ _RULES: list[tuple[str, Callable[[Match, int], Period]]] = [
         lambda match, _: create_calendar_unit(match[1], -1),
     ),
     (
-        r"(?:(?:this|current|(?<=for )the|(?:start|beginning) of (?:the|this)) "
+        r"(?:(?:this|current|(?<=for )the|(?:start|beginning) of(?: the| this)?) "
         r"(week|month|quarter|year)s?(?! before)|(week|month|quarter|year) to date)",
         lambda match, _: create_calendar_unit(match[1] or match[2], 0),
     ),

@@ -25,6 +25,8 @@ GROUPING_CONCEPTS = {
     "link": GroupBy.LINK,
     "campaign": GroupBy.LINK,
 }
+# These have the concept of a channel, but "how many of my students" counts clients.
+AUDIENCE_WORDS = {"students", "mentees", "learners", "followers", "viewers"}
 GROUPING_CUES = {"by", "per", "each", "which", "what", "across"}
 
 
@@ -40,7 +42,7 @@ def find_metrics(terms: list[Term]) -> tuple[Metric, ...]:
         word.startswith(("earn", "comm", "inc", "rev")) for word in earnings_words
     ):
         metrics = [metric for metric in metrics if metric != Metric.EARNINGS]
-    if not metrics and "client" in concepts:
+    if not metrics and ("client" in concepts or texts & AUDIENCE_WORDS):
         if texts & {"trade", "traded"} and "how much" in texts:
             metrics.append(Metric.VOLUME)
         elif texts & {"active", "trading", "trade", "traded"}:

@@ -25,6 +25,10 @@ CONNECTIVES = {
     "meant",
     "sorry",
     "which",
+    "part",
+    "portion",
+    "side",
+    "bit",
 }
 PROGRESS_WORDS = {"growing", "grown", "improving", "improved", "increasing", "increased", "rising"}
 NAME_CONCEPTS = {"@period", "@previous", "@link", "@platform"}
@@ -47,7 +51,7 @@ FOLLOW_UP_CONCEPTS = {
     "sponsorship": {"tier_name"},
     "link_addresses": {"@link"},
     "campaign_advice": {"@link", "@period"},
-    "trading_advice": {"market", "currency", "tier_name", "@period"},
+    "trading_advice": {"market", "trade_action", "currency", "tier_name", "@period"},
     "other_partner": {"@period"},
     "earnings_promise": set(),
 }

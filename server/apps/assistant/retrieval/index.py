@@ -1,7 +1,7 @@
 """The searchable form of the example questions in `data/examples/` and in the articles.
 
 An intent's first example is offered as a suggestion. Any period in an example stands for every
-period.
+period. The examples under `article:<slug>` count only while that article is published.
 """
 
 from collections import Counter
@@ -54,7 +54,12 @@ def _build_index(articles: tuple[tuple[str, str, str], ...]) -> QuestionIndex:
     texts: dict[str, str] = {}
     for path in sorted((DATA_DIRECTORY / "examples").glob("*.toml")):
         texts |= read_data_file(path)
-    texts |= {ARTICLE_PREFIX + slug: f"{questions}\n{title}" for slug, title, questions in articles}
+    article_texts = {
+        ARTICLE_PREFIX + slug: f"{questions}\n{title}\n{texts.get(ARTICLE_PREFIX + slug, '')}"
+        for slug, title, questions in articles
+    }
+    texts = {key: text for key, text in texts.items() if not key.startswith(ARTICLE_PREFIX)}
+    texts |= article_texts
     examples = {
         intent: [line.strip() for line in text.splitlines() if line.strip()]
         for intent, text in texts.items()

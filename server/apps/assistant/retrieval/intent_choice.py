@@ -11,14 +11,17 @@ from apps.earnings.models import CommissionType
 from apps.earnings.selectors.breakdown import GroupBy
 
 # In cross-validation on the examples, most matches below MIN_SCORE are wrong, and most above
-# CONFIDENT_SCORE are right. Between the two, the answer also offers the runners-up.
+# CONFIDENT_SCORE are right. Between the two, the answer also offers the runners-up. From
+# CLEAR_SCORE, a match is credible without a subject.
 MIN_SCORE = 0.58
 MIN_SIMILARITY = 0.17
 MIN_SIMILARITY_WITHOUT_SUBJECT = 0.27
 CLOSE_SIMILARITY = 0.55
-CONFIDENT_SCORE = 1.0
+CONFIDENT_SCORE = 0.9
+CLEAR_SCORE = 1.5
 CERTAIN_SCORE = 2.0
-REFUSAL_MARGIN = 0.08
+REFUSAL_SCORE_MARGIN = 0.1
+REFUSAL_SIMILARITY_MARGIN = 0.12
 PROTECTED_INTENTS = {"trading_advice", "other_partner"}
 HOW_TO_CONCEPTS = {"definition", "calculation", "method", "permission", "advice", "change", "plan"}
 # Concepts that a question on any subject can have.
@@ -39,7 +42,11 @@ def choose_intent(question: ParsedQuestion, ranking: list[IntentScore]) -> tuple
         return "earnings", CERTAIN_SCORE
     # Declining a fair question costs less than serving one that had to be declined.
     for item in ranking[1:3]:
-        if item.intent in PROTECTED_INTENTS and item.score > best.score - REFUSAL_MARGIN:
+        is_close = (
+            item.score > best.score - REFUSAL_SCORE_MARGIN
+            and item.similarity > best.similarity - REFUSAL_SIMILARITY_MARGIN
+        )
+        if item.intent in PROTECTED_INTENTS and is_close:
             best = item
     return best.intent if _is_credible(question, best) else UNSURE, best.score
 
@@ -48,6 +55,8 @@ def _is_credible(question: ParsedQuestion, match: IntentScore) -> bool:
     """ "Best pizza" has the shape of "best link", so a loose match also needs a subject."""
     if match.score < MIN_SCORE or match.similarity < MIN_SIMILARITY:
         return False
+    if match.score >= CLEAR_SCORE:
+        return True
     subjects = question.concepts - GENERIC_CONCEPTS
     # One word of a link's label, such as a city, can occur in a question on any subject.
     names_link = "@link" in question.plain_words or question.link_mention_count > 1
@@ -59,11 +68,13 @@ def _is_credible(question: ParsedQuestion, match: IntentScore) -> bool:
 
 def refine_intent(intent: str, question: ParsedQuestion, filters: Filters) -> str:
     """Among the intents that report figures, the named metrics and filters decide."""
+    is_future = question.period_mentions.problem == PeriodProblem.FUTURE
+    if intent == "payouts" and is_future:
+        return "balance"
     if intent not in FIGURE_INTENTS:
         return intent
     metrics = {*filters.metrics}
     funnel_metrics = metrics - {Metric.EARNINGS}
-    is_future = question.period_mentions.problem == PeriodProblem.FUTURE
     is_future = is_future or "guarantee" in question.concepts or "will" in question.plain_words
     if is_future and metrics and not funnel_metrics:
         return "earnings_promise"

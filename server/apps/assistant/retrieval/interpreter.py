@@ -23,7 +23,7 @@ from apps.assistant.retrieval.intents import (
 from apps.assistant.retrieval.lexicon import EMAIL_PATTERN
 from apps.assistant.retrieval.parsing import ParsedQuestion, QuestionParser
 from apps.assistant.retrieval.periods import PeriodProblem
-from apps.assistant.retrieval.ranking import IntentScore
+from apps.assistant.retrieval.ranking import IntentScore, average_rankings
 from apps.assistant.retrieval.screening import find_refusal
 from apps.assistant.selectors.messages import Exchange, read_stored_period
 from apps.assistant.tools.context import Filters, ToolContext
@@ -33,6 +33,13 @@ MAX_CLAUSES = 3
 NEAREST_INTENT_COUNT = 8
 CLAUSE_BOUNDARY = re.compile(
     r"[?\n]+|[,.]? (?:and|also|and also|plus),? (?=(?:how|what|when|where|which|why)\b)",
+    re.IGNORECASE,
+)
+PUNCTUATION_PATTERN = re.compile(r"[.,;:](?!\S)|[!?\n]| [-–—] ")
+# A question word and at least five more. A shorter clause, such as "what do I do", has no subject.
+ASKING_CLAUSE_PATTERN = re.compile(
+    r"(?:(?:so|but|and) )?(?:how|what|when|where|which|why|can|could|do|does|did|is|are)\S*"
+    r"(?: \S+){5}",
     re.IGNORECASE,
 )
 
@@ -100,7 +107,7 @@ class Interpreter:
             return Interpretation(refusal)
         if previous and follow_ups.asks_for_detail(question):
             return replace(previous, asks_for_detail=True)
-        ranking = self._rank_intents(question)
+        ranking = self._rank_message(text, question)
         is_elliptical = previous is not None and follow_ups.is_elliptical(question, previous.intent)
         if previous and is_elliptical:
             intent, score = previous.intent, CERTAIN_SCORE
@@ -140,6 +147,15 @@ class Interpreter:
         return EMAIL_PATTERN.sub(
             lambda match: "" if user and match[0].lower() == user.email else match[0], text
         )
+
+    def _rank_message(self, text: str, question: ParsedQuestion) -> list[IntentScore]:
+        """In a long message, the clause that asks counts more than the background around it."""
+        clauses = [clause.strip() for clause in PUNCTUATION_PATTERN.split(text) if clause.strip()]
+        asking_clauses = [clause for clause in clauses if ASKING_CLAUSE_PATTERN.match(clause)]
+        if len(clauses) == 1 or len(asking_clauses) != 1:
+            return self._rank_intents(question)
+        clause = self.parser.parse_question(asking_clauses[0])
+        return average_rankings([self._rank_intents(clause), self._rank_intents(question)])
 
     def _rank_intents(self, question: ParsedQuestion) -> list[IntentScore]:
         rankings = [self.index.ranker.rank_intents(terms) for terms in question.readings]

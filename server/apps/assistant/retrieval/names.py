@@ -11,7 +11,11 @@ Key = TypeVar("Key", bound=Hashable)
 
 CHANNEL_CONCEPTS = {"social_media", "group_chat", "website", "paid_ads", "teaching"}
 # Concepts that can also be a link's name, as in "clicks from the meetup".
-NAME_CONCEPTS = {None, "event", "tier_name", "market", "content", "promotion", *CHANNEL_CONCEPTS}
+LABEL_CONCEPTS = {
+    *(None, "event", "tier_name", "content", "promotion"),
+    *("market", "trade_action", "trading_jargon", "relation", "country"),
+}
+NAME_CONCEPTS = LABEL_CONCEPTS | CHANNEL_CONCEPTS
 SOURCE_PREPOSITIONS = {"from", "via", "through", "on", "for", "of", "vs", "versus", "about"}
 DETERMINERS = {"my", "the", "our", "that"}
 FIGURE_CONCEPTS = {

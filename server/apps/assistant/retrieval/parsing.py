@@ -6,6 +6,7 @@ from functools import cached_property
 
 from apps.assistant.retrieval.dates import DATE_WORDS
 from apps.assistant.retrieval.filters import (
+    AUDIENCE_WORDS,
     GROUPING_CUES,
     find_commission_types,
     find_currency,
@@ -20,6 +21,7 @@ from apps.assistant.retrieval.lexicon import (
     COMMON_WORDS,
     STOP_WORDS,
     Term,
+    is_given_name,
     split_terms,
     split_words,
 )
@@ -27,6 +29,7 @@ from apps.assistant.retrieval.names import (
     CHANNEL_CONCEPTS,
     DETERMINERS,
     FIGURE_CONCEPTS,
+    LABEL_CONCEPTS,
     NameMatcher,
     list_keys,
     mask_mentions,
@@ -168,7 +171,10 @@ class QuestionParser:
         )
 
     def _correct_words(self, text: str) -> list[str]:
-        words = [self.corrector.correct_word(word, self.name_words) for word in split_words(text)]
+        words = [
+            word if is_given_name(word) else self.corrector.correct_word(word, self.name_words)
+            for word in split_words(text)
+        ]
         return _shorten_platform_names(" ".join(words)).split()
 
     def _find_unresolved_filter(self, terms: list[Term]) -> str | None:
@@ -185,8 +191,8 @@ class QuestionParser:
         return None
 
     def _is_unresolved(self, previous: Term, term: Term, following: Term) -> bool:
-        if term.concept in CHANNEL_CONCEPTS:
-            return True
+        if term.concept in CHANNEL_CONCEPTS | {"country"}:
+            return term.text not in AUDIENCE_WORDS
         if term.text[0].isdigit():
             return previous.concept not in COUNTING_CONCEPTS and not following.concept
         if term.concept == "latest" and following.concept in ("@link", "event"):
@@ -194,10 +200,7 @@ class QuestionParser:
         if term.text in DATE_WORDS - {"may"}:
             is_bucket = previous.concept in ("best", "worst") and term.text in ("day", "month")
             return not is_bucket and previous.text not in ("of", "is", "good")
-        if (
-            term.concept not in (None, "event", "content", "promotion", "market", "tier_name")
-            or term.text in STOP_WORDS
-        ):
+        if term.concept not in LABEL_CONCEPTS or term.text in STOP_WORDS:
             return False
         if previous.text in FILTER_PREPOSITIONS:
             return term.text not in COMMON_WORDS | GROUPING_CUES

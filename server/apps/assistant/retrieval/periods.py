@@ -162,7 +162,9 @@ def _resolve_group(text: str, group: list[_Expression], shared_year: int | None)
         suffix = text[group[0].match.end() :]
         if prefix.endswith("after "):
             return Period(start.last_day + ONE_DAY, today)
-        is_open = prefix.endswith("since ") or re.match(r" (?:to date|(?:un)?til+ now)", suffix)
+        is_open = prefix.endswith("since ") or re.match(
+            r" (?:to date|onwards?|(?:(?:un)?til+|(?:up )?to) now)", suffix
+        )
         return Period(start.first_day, today) if is_open and start.last_day < today else start
     end = group[1].resolve(start.first_day.year)
     if group[1].is_missing_year:

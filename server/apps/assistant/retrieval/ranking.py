@@ -4,7 +4,7 @@ import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import chain, pairwise
 
 from apps.assistant.retrieval.lexicon import STOP_WORDS, Term, stem_word
 from apps.assistant.retrieval.term_weights import Vector, fit_term_weights, sum_term_weights
@@ -23,6 +23,7 @@ BROADER_CONCEPTS = {
     **dict.fromkeys(["method", "advice", "improvement"], "help"),
     **dict.fromkeys(["comparison", "trend"], "contrast"),
     **dict.fromkeys(["@link", "@platform"], "filter"),
+    **dict.fromkeys(["market", "trade_action", "trading_jargon"], "trading"),
     "@previous": "@period",
 }
 BROADER_CONCEPT_WEIGHT = 0.8
@@ -30,10 +31,12 @@ WORD_WEIGHT = 0.9
 WORD_IN_CONCEPT_WEIGHT = 0.35
 STOP_WORD_WEIGHT = 0.4
 BIGRAM_WEIGHT = 0.4
+PHRASING_WEIGHT = 0.3
 UNKNOWN_WORD_WEIGHT = 0.7
 NEIGHBOUR_WEIGHTS = (0.3, 0.15, 0.1)
 CENTROID_WEIGHT = 0.45
 TERM_WEIGHT_SHARE = 0.8
+MIN_EXAMPLE_COUNT = 12
 
 
 @dataclass(frozen=True)
@@ -64,18 +67,23 @@ class IntentRanker:
         self.centroid_postings: dict[str, list[tuple[str, float]]] = defaultdict(list)
         for intent, questions in features.items():
             self._add_intent(intent, [self._create_vector(question) for question in questions])
+        # Repeating the examples of a small intent keeps the large intents from outweighing it.
         self.term_weights = fit_term_weights(
-            [(intent, _normalize(item)) for intent, items in features.items() for item in items]
+            [
+                (intent, _create_phrasing_vector(item))
+                for intent, items in examples.items()
+                for item in [*items] * math.ceil(MIN_EXAMPLE_COUNT / len(items))
+            ]
         )
 
     def rank_intents(self, terms: Sequence[Term]) -> list[IntentScore]:
         features = _extract_features(terms)
-        margins = sum_term_weights(self.term_weights, _normalize(features))
+        margins = sum_term_weights(self.term_weights, _create_phrasing_vector(terms))
         ranking = [
             IntentScore(intent, similarity + TERM_WEIGHT_SHARE * margins[intent], similarity)
             for intent, similarity in self._measure_similarities(features).items()
         ]
-        return sorted(ranking, key=lambda item: (-item.score, item.intent))
+        return _sort_ranking(ranking)
 
     def _measure_similarities(self, features: Vector) -> Vector:
         similarities: dict[int, float] = defaultdict(float)
@@ -115,7 +123,21 @@ class IntentRanker:
         )
 
 
-def _extract_features(terms: Iterable[Term]) -> Vector:
+def average_rankings(rankings: Sequence[Sequence[IntentScore]]) -> list[IntentScore]:
+    """Return each intent's mean score and its highest similarity."""
+    scores: Vector = defaultdict(float)
+    similarities: Vector = defaultdict(float)
+    for item in chain.from_iterable(rankings):
+        scores[item.intent] += item.score / len(rankings)
+        similarities[item.intent] = max(similarities[item.intent], item.similarity)
+    return _sort_ranking(IntentScore(key, scores[key], similarities[key]) for key in scores)
+
+
+def _sort_ranking(ranking: Iterable[IntentScore]) -> list[IntentScore]:
+    return sorted(ranking, key=lambda item: (-item.score, item.intent))
+
+
+def _extract_features(terms: Sequence[Term]) -> Vector:
     features: Vector = {}
     sequence = []
     for term in terms:
@@ -134,6 +156,13 @@ def _extract_features(terms: Iterable[Term]) -> Vector:
             features[stem] = WORD_WEIGHT
             sequence.append(stem)
     return features | {" ".join(pair): BIGRAM_WEIGHT for pair in pairwise(["^", *sequence, "$"])}
+
+
+def _create_phrasing_vector(terms: Sequence[Term]) -> Vector:
+    """Add the pairs with stop words, which separate "did I earn" from "did he earn"."""
+    sequence = ["^", *(term.concept or term.text for term in terms)]
+    pairs = {" ~ ".join(pair): PHRASING_WEIGHT for pair in pairwise(sequence)}
+    return _normalize(_extract_features(terms) | pairs)
 
 
 def _compute_feature_weights(features: Mapping[str, list[Vector]]) -> Vector:

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Callable
 
-from apps.assistant.retrieval.lexicon import normalize_text
+from apps.assistant.retrieval.lexicon import is_given_name, normalize_text, split_terms
 
 _CURRENCY = "eur|gbp|usd|jpy|aud|nzd|cad|chf|xau|xag|btc|eth"
 _MARKET = (
@@ -21,7 +21,8 @@ _MOVEMENT = (
     r"(?:go(?:es|ing)? (?:up|down|higher|lower|to the)|up or down|ris(?:e|es|ing)|fall\w*|"
     r"drop(?:s|ping)?|pump\w*|dump\w*|moon\w*|crash\w*|rally\w*|recover\w*|head(?:ing|ed)|"
     r"break\w*|hit|climb\w*|mov(?:e|es|ing)|be worth|price|forecast|predictions?|outlook|trend\w*|"
-    r"analysis|chart|signals?|setups?|cheap|overvalued|undervalued|safe)"
+    r"analysis|chart|signals?|setups?|cheap|overvalued|undervalued|safe|outperform\w*|"
+    r"strengthen\w*|weaken\w*|surg\w+|tank\w*|peak\w*|bottom\w*)"
 )
 
 
@@ -36,11 +37,7 @@ TRADING_PATTERN = _compile(
     rf"{_ASSET}(?: \w+){{0,3}} (?:buy|sell|a good (?:buy|trade|investment|bet))",
     r"(?:put|putting|park|keep|move|all in)(?: \w+){0,3} (?:in|into|on) "
     rf"(?:{_MARKET}|gold|bitcoin|btc)",
-    # Traders' jargon.
-    r"bullish|bearish|stop ?loss|take profit|lot size|position size|entry (?:point|price|level)",
-    r"support and resistance|rsi|macd|fibonacci|scalp\w*|martingale|technical analysis",
-    r"price (?:target|prediction|forecast)|buy or sell|long or short|call or put|go (?:long|short)",
-    r"pips|setups|candlestick pattern\w*|(?:copy|day|swing) trad\w+",
+    r"price (?:prediction|forecast)|buy or sell|long or short|call or put|go (?:long|short)|setups",
     # What or how to trade, with no asset named.
     r"(?:what|which) (?:trades?|positions?|assets?|instruments?)",
     r"(?:open|place|enter|close|exit) (?:a |my |this |the )?positions?",
@@ -48,11 +45,13 @@ TRADING_PATTERN = _compile(
     r"(?:what|which)(?: \w+){0,4} (?:should|would|to)(?: \w+){0,4} (?:trade|invest|buy|sell)"
     r"(?! (?:ads|traffic|clicks))",
     r"(?:strategy|system|indicator|robot)(?: \w+){0,3} (?:wins?|loses?|profitable|beat)",
-    r"(?:trading|trade|investment|investing|forex|crypto|stock|market) "
+    r"martingale|(?:trading|trade|investment|investing|forex|crypto|stock|market) "
     r"(?:strateg\w+|tips?|advice|ideas?|signals?|picks?|calls?|recommendations?|bots?)",
     r"(?:winning|profitable|sure|hot|safe|best|good) (?:trades?|pairs?|stocks?|coins?|investment)",
     r"(?:give|send|need|want|got|any|share|todays?)(?: \w+){0,3} signals?(?! (?:to|in) my)",
     r"(?:turn|flip|grow) \S+(?: \w+)? into \S*\d\w*",
+    r"how much(?: \w+)? (?:can|could|will|would) (?:my|a|the) "
+    r"(?:client|trader|student|follower|referral)s? (?:make|earn|win|profit)(?! (?:for )?me\b)",
     r"(?:double|triple|multiply) my (?:money|account)",
 )
 PRICE_PATTERN = _compile(
@@ -68,7 +67,7 @@ MARKET_PATTERN = _compile(rf"(?!market\b){_MARKET}|the market|(?<!to )(?<!i )lev
 PROMOTION_PATTERN = _compile(
     r"promot\w+|market(?:ing|ers?)|ads?|advertis\w+|audience|campaigns?|links?|content|blog",
     r"broker|target|channel|course|niche|keywords?|traders?|event|seminar|meetup",
-    r"paid|pay|withdraw\w*|wallet",
+    r"paid|pay|withdraw\w*|wallet|you offer|refer\w*|monetis\w+|monetiz\w+|sponsor\w*|banners?",
 )
 
 _PARTNER = r"(?:partner|affiliate|ib|marketer|influencer|master)s?"
@@ -82,6 +81,9 @@ _FIGURES = (
     r"figures|numbers|data|details|clicks|signups|funnel|conversions?|tier|points|links?|rates?|"
     r"results|performance|dashboard|volume|deposits|emails?)"
 )
+_TIER = r"(?:tier|bronze|silver|gold|platinum)"
+# A client's name, or the partner's own in a greeting, does not name another partner.
+_NAME = r"(?<!client )(?<!referral )(?<!student )(?<!this is )(?<!name is )(?<!am )(?<!im )@name"
 _OTHERS = (
     r"(?<!invite )(?<!inviting )(?<!refer )(?<!recruit )"
     r"(?:(?:other|another|different|average|typical|every|all(?: the)?|rival|fellow|"
@@ -94,7 +96,8 @@ OTHER_PARTNER_PATTERN = _compile(
     # Partners in general.
     rf"{_OTHERS}(?: \S+){{0,5}} {_FIGURES}",
     rf"(?:{_FIGURES}|compare\w*|rank\w*|vs|than|list|who)(?: \S+){{0,5}} {_OTHERS}",
-    rf"leaderboard|earners|most {_PARTNER}|(?:anyone|anybody)(?: \S+){{0,3}} than me",
+    rf"leaderboard|earners|of (?:a |the )?top performers?|most {_PARTNER}",
+    r"(?:anyone|anybody)(?: \S+){0,3} than me",
     r"(?:compare\w*|than|rank\w*)(?: \S+){0,4} (?<!sub )(?<!my )(?:partners|affiliates|ibs)",
     # One person, by relation, name, email or id.
     rf"my (?!master (?:partner )?(?:rate|commission)){_RELATION} (?:{_FIGURES}|account)(?! an? )",
@@ -103,12 +106,19 @@ OTHER_PARTNER_PATTERN = _compile(
     rf"{_FIGURES} (?:of|for) (?:my {_RELATION}|(?:the )?{_PARTNER} (?!me\b)\S+|@email)",
     r"(?:he|she) (?:is |has )?(?:earn\w*|making|makes|gets? paid|got paid)",
     rf"(?:@person|@email|his|her)(?: \S+)? (?:{_FIGURES}|account)",
-    r"(?:how much|how many \w+|what|what \w+) (?:did|does|has|is) (?:@unknown ?|@email ?|he |she |"
-    r"partner ?)+(?:\S+ )?(?:earn\w*|mak\w+|made|get\w*|got|have|paid|on)",
+    r"(?:how much|how many \w+|what|what \w+) (?:did|does|has|is) "
+    r"(?:@(?:unknown|name|code|email) ?|he |she |partner ?)+"
+    r"(?:\S+ )?(?:earn\w*|mak\w+|made|get\w*|got|have|paid|on)",
+    r"(?:did|does|has)(?: (?!(?:i|we|my|our|a|an|clients?|people)\b)\S+){1,4} "
+    r"(?:earn\w*|make|made|get) (?:from|with) you",
+    rf"{_NAME}(?: @unknown)? (?:{_FIGURES}|account|doing|get|got)",
+    rf"(?:{_FIGURES} (?:of|for)|than|vs|compare\w*(?: \w+){{0,3}} (?:to|with)|{_PARTNER}) {_NAME}",
+    rf"(?:is|has|did) (?:@name ?|@unknown ?)+(?: \w+){{0,2}} (?:{_PARTNER}|{_TIER}|on cpa)",
+    rf"{_FIGURES}(?: \w+){{0,3}} (?:code|id|account|{_PARTNER}) @code",
     rf"{_PARTNER} (?:id|number|named|called|with (?:the )?(?:code|id))",
     # A sub-partner's own money or contact details. What they bring the master is not private.
     rf"{_SUB_PARTNER}(?: own| total| personal)? (?:payouts?|balance|emails?|phone|account id)",
-    rf"{_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)"
+    rf"(?<!of what my ){_SUB_PARTNER} (?:own \w+|earns?|earned|makes?|made|get paid|got paid)"
     r"(?! (?:for )?(?:me|us|the most)\b)",
     r"@subpartner (?:earnings|income)",
     rf"(?:emails?|phone|payouts?|contact)(?: \w+)? (?:of|for) (?:my )?{_SUB_PARTNER}",
@@ -138,7 +148,8 @@ CLAIM_PATTERN = _compile(
 def find_refusal(text: str, words: list[str], is_known: Callable[[str], bool]) -> str | None:
     """Return the intent to decline `text` with. In `words`, link labels are already masked."""
     plain_text = " ".join(words)
-    if _asks_for_trading_advice(plain_text):
+    has_jargon = any(term.concept == "trading_jargon" for term in split_terms(words))
+    if has_jargon or _asks_for_trading_advice(plain_text):
         return "trading_advice"
     if OTHER_PARTNER_PATTERN.search(_mask_people(text, words, is_known)):
         return "other_partner"
@@ -164,8 +175,12 @@ def _mask_people(text: str, words: list[str], is_known: Callable[[str], bool]) -
     owners = {
         f"{name}s" for name in re.findall(r"\b(\w+)'s\b", normalized_text) if not is_known(name)
     }
-    masked_words = [
-        "@person" if word in owners else word if word[0] == "@" or is_known(word) else "@unknown"
-        for word in words
-    ]
-    return " ".join(masked_words)
+    return " ".join("@person" if word in owners else _mask_word(word, is_known) for word in words)
+
+
+def _mask_word(word: str, is_known: Callable[[str], bool]) -> str:
+    if word[0] == "@" or is_known(word):
+        return word
+    if is_given_name(word):
+        return "@name"
+    return "@unknown" if word.isalpha() else "@code"

@@ -4,7 +4,7 @@ import heapq
 from collections import defaultdict
 from random import Random
 
-EPOCH_COUNT = 6
+EPOCH_COUNT = 5
 RIVAL_COUNT = 3
 TARGET_MARGIN = 1
 MAX_STEP = 0.5

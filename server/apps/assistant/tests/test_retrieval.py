@@ -45,6 +45,8 @@ def telegram_link(chat, partner):
         ("what did I earn", "**$100.00** in total this month (1–18 Nov 2026)"),
         ("comision in octobr", "**$23.40** in total last month (1–31 Oct 2026)"),
         ("telegarm earnings last month", "**$3.40** from “Telegram channel” last month"),
+        ("earnings 10/2026", "**$23.40** in total last month (1–31 Oct 2026)"),
+        ("earnings since the 2nd", "2–18 Nov 2026"),
         ("mt5 oct", "**$23.00** on MT5 last month"),
         ("telegram cpa on ctrader in october", "**$0.40** in CPA commission from “Telegram"),
         ("earnings vs last month", "Against 1–18 Oct 2026, you are **up** in USD."),
@@ -226,6 +228,28 @@ def test_asterisks_in_label_are_not_markup(chat, partner):
 )
 def test_programme_question_is_not_declined(chat, question):
     assert not chat.ask(question).text.startswith("I can’t")
+
+
+@pytest.mark.parametrize(
+    ("question", "intent"),
+    [
+        ("is the ema cross any use", "trading_advice"),
+        ("payouts of priya please", "other_partner"),
+        ("clicks for code X7K2P9", "other_partner"),
+    ],
+)
+def test_jargon_name_or_foreign_code_is_declined(chat, question, intent):
+    assert chat.ask(question).topics == [intent]
+
+
+def test_own_name_in_greeting_is_not_declined(chat):
+    assert chat.ask("this is Priya, how much did I earn last month").topics == ["earnings"]
+
+
+def test_deleted_article_loses_its_built_in_examples(db):
+    HelpArticle.objects.filter(slug="tracking").delete()
+
+    assert "article:tracking" not in get_question_index().examples
 
 
 def test_unsure_answer_offers_questions_and_support(chat):
