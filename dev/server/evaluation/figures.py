@@ -6,8 +6,9 @@ from decimal import Decimal
 from itertools import combinations
 from typing import Any
 
-from apps.assistant.formatting import format_money, format_percentage
-from apps.assistant.selectors.placeholders import PLACEHOLDERS, format_sponsorship_cap
+from apps.assistant.formatting import format_percentage
+from apps.assistant.selectors.placeholders import PLACEHOLDERS
+from apps.core.formatting import format_money
 from apps.core.money import Money
 from apps.core.periods import Period
 from apps.earnings.models import Payout
@@ -22,6 +23,7 @@ from apps.referrals.models import ReferralLink
 from apps.referrals.selectors.funnel import FunnelStep, get_funnel
 from apps.referrals.selectors.kpis import get_kpis
 from apps.referrals.selectors.links import list_links
+from apps.toolkit.formatting import format_sponsorship_cap
 from apps.toolkit.selectors.sponsorship import get_sponsorship_limits
 from dev.server.evaluation.questions import LabelledQuestion
 

@@ -2,7 +2,6 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.http import HttpRequest
 
 from apps.assistant.models import HelpArticle
 from apps.assistant.selectors.placeholders import PLACEHOLDERS, list_unknown_placeholders
@@ -34,7 +33,5 @@ class HelpArticleAdmin(BaseAdmin):
         ("When it is offered", {"fields": ["example_questions", "audience", "target_stage"]}),
         ("Who sees it", {"fields": ["feature", "plan_type"]}),
     ]
-
-    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
-        """The slug is the primary key, so editing it would create a second article."""
-        return ["slug"] if obj else []
+    # The slug is the primary key, so editing it would create a second article.
+    fixed_fields = ("slug",)

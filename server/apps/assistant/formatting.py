@@ -1,13 +1,13 @@
 """Reply text. Its only markup is `**bold**`, `- ` and `1. ` lists, and blank lines."""
 
 from collections.abc import Iterable, Sequence
-from datetime import date, timedelta
+from datetime import timedelta
 from decimal import Decimal
 
+from apps.core.formatting import format_date, format_money
 from apps.core.money import Money, round_amount
 from apps.core.periods import ONE_DAY, Period, PeriodPreset, get_current_date
 
-CURRENCY_SYMBOLS = {"USD": "$", "EUR": "€", "GBP": "£", "JPY": "¥"}
 ZERO_WIDTH_SPACE = "\u200b"
 PRESET_PHRASES = {
     PeriodPreset.THIS_MONTH: "this month",
@@ -59,21 +59,10 @@ def format_percentage(percentage: float) -> str:
     return f"{round_amount(shown, 1).normalize():,f}%"
 
 
-def format_money(money: Money) -> str:
-    sign = "−" if money.amount < 0 else ""
-    digits = f"{money.amount.copy_abs():,f}"
-    symbol = CURRENCY_SYMBOLS.get(money.currency)
-    return f"{sign}{symbol}{digits}" if symbol else f"{sign}{digits} {money.currency}"
-
-
 def format_amounts(amounts: Sequence[Money], *, is_bold: bool = True) -> str:
     """List the currencies side by side, since they are never added up."""
     texts = [format_money(money) for money in amounts] or ["nothing"]
     return join_words(f"**{text}**" if is_bold else text for text in texts)
-
-
-def format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"
 
 
 def format_date_range(period: Period) -> str:

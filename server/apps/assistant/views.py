@@ -1,5 +1,3 @@
-from typing import Any
-
 from django.conf import settings
 from rest_framework import status
 from rest_framework.request import Request
@@ -40,10 +38,6 @@ class AssistantAPIView(FeatureAPIView):
 class MessagesView(AssistantAPIView):
     def get_throttles(self) -> list[BaseThrottle]:
         return [QuestionThrottle()] if self.request.method == "POST" else []
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        """Errors are JSON, also for a client that accepts only `text/event-stream`."""
-        return super().perform_content_negotiation(request, force=True)
 
     @document_operation(
         "listAssistantMessages",

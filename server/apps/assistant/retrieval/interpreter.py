@@ -158,7 +158,7 @@ class Interpreter:
         return average_rankings([self._rank_intents(clause), self._rank_intents(question)])
 
     def _rank_intents(self, question: ParsedQuestion) -> list[IntentScore]:
-        rankings = [self.index.ranker.rank_intents(terms) for terms in question.readings]
+        rankings = [self.index.ranker.rank_intents(tuple(terms)) for terms in question.readings]
         return max(rankings, key=lambda ranking: ranking[0].score if ranking else 0)
 
     def _apply_screen_context(

@@ -82,7 +82,7 @@ def stem_word(word: str) -> str:
 
 _PHRASES = [
     (phrase.split(), concept)
-    for concept, phrases in _lexicon["concepts"].items()
+    for concept, phrases in read_data_file(DATA_DIRECTORY / "concepts.toml").items()
     for phrase in phrases.split(", ")
 ]
 CONCEPT_WORDS = frozenset(word for words, _ in _PHRASES for word in words)

@@ -4,6 +4,7 @@ import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import chain, pairwise
 
 from apps.assistant.retrieval.lexicon import STOP_WORDS, Term, stem_word
@@ -37,6 +38,7 @@ NEIGHBOUR_WEIGHTS = (0.3, 0.15, 0.1)
 CENTROID_WEIGHT = 0.45
 TERM_WEIGHT_SHARE = 0.8
 MIN_EXAMPLE_COUNT = 12
+RANKING_CACHE_SIZE = 1024
 
 
 @dataclass(frozen=True)
@@ -75,8 +77,10 @@ class IntentRanker:
                 for item in [*items] * math.ceil(MIN_EXAMPLE_COUNT / len(items))
             ]
         )
+        # Every question replays the ones before it, so most rankings are repeats.
+        self.rank_intents = lru_cache(RANKING_CACHE_SIZE)(self._compute_ranking)
 
-    def rank_intents(self, terms: Sequence[Term]) -> list[IntentScore]:
+    def _compute_ranking(self, terms: tuple[Term, ...]) -> list[IntentScore]:
         features = _extract_features(terms)
         margins = sum_term_weights(self.term_weights, _create_phrasing_vector(terms))
         ranking = [

@@ -2,13 +2,11 @@
 
 import re
 from collections.abc import Callable
-from decimal import Decimal
 
 from django.conf import settings
 
-from apps.assistant.formatting import escape_text, format_list, format_money, join_words
+from apps.assistant.formatting import escape_text, format_list, join_words
 from apps.compliance.selectors.warnings import get_promotional_warning
-from apps.core.money import Money
 from apps.core.periods import MAX_PERIOD_DAYS
 from apps.partners.models import Partner, Plan, PlanType, TierRule
 from apps.partners.selectors import (
@@ -21,7 +19,8 @@ from apps.referrals.models import MAX_LABEL_LENGTH
 from apps.referrals.selectors.funnel import MIN_CLIENTS_FOR_DROP_OFF
 from apps.referrals.selectors.kpis import ACTIVE_CLIENT_DAYS
 from apps.referrals.services import MAX_LINKS_PER_PARTNER
-from apps.toolkit.models import MAX_ATTENDEES, MAX_MARKUP_PCT, SPONSORSHIP_CURRENCY
+from apps.toolkit.formatting import format_sponsorship_cap
+from apps.toolkit.models import MAX_ATTENDEES, MAX_MARKUP_PCT
 from apps.toolkit.selectors.sponsorship import MAX_OPEN_SPONSORSHIPS, MIN_NOTICE_DAYS
 
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
@@ -29,10 +28,6 @@ PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 
 def describe_support_contact() -> str:
     return get_programme().support_email or "the programme team"
-
-
-def format_sponsorship_cap(cap: Decimal) -> str:
-    return format_money(Money(SPONSORSHIP_CURRENCY, cap)).removesuffix(".00")
 
 
 def describe_plan(plan: Plan) -> str:

@@ -9,16 +9,15 @@ from apps.assistant.formatting import (
     describe_period,
     escape_text,
     format_amounts,
-    format_date,
     format_date_range,
     format_list,
-    format_money,
     join_paragraphs,
     join_words,
     quote_text,
 )
 from apps.assistant.screens import Screen
 from apps.assistant.tools.context import Filters, Order, ToolContext
+from apps.core.formatting import format_date, format_money
 from apps.core.money import Money
 from apps.core.periods import Granularity, Period, PeriodPreset
 from apps.earnings.selectors.breakdown import Breakdown, Group, GroupBy, get_breakdown

@@ -10,16 +10,15 @@ from apps.assistant.formatting import (
     describe_period,
     format_amounts,
     format_count,
-    format_date,
     format_date_range,
     format_list,
-    format_money,
     join_paragraphs,
     quote_text,
 )
 from apps.assistant.screens import Screen
 from apps.assistant.selectors.placeholders import describe_support_contact
 from apps.assistant.tools.context import Filters, ToolContext
+from apps.core.formatting import format_date, format_money
 from apps.core.money import Money
 from apps.core.periods import Period
 from apps.earnings.models import Payout, PayoutStatus

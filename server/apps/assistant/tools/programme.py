@@ -7,7 +7,6 @@ from apps.assistant.formatting import (
     escape_text,
     format_amounts,
     format_count,
-    format_date,
     format_list,
     format_numbered_list,
     join_paragraphs,
@@ -18,16 +17,17 @@ from apps.assistant.screens import Screen
 from apps.assistant.selectors.placeholders import (
     describe_plan,
     describe_support_contact,
-    format_sponsorship_cap,
     list_known_plans,
 )
 from apps.assistant.tools.context import Filters, Order, ToolContext
 from apps.compliance.models import Feature
+from apps.core.formatting import format_date
 from apps.core.periods import PeriodPreset
 from apps.network import selectors as network_selectors
 from apps.partners import selectors as partner_selectors
 from apps.partners.models import PartnerStatus, TierRule
 from apps.programme.selectors import get_next_effective_date
+from apps.toolkit.formatting import format_sponsorship_cap
 from apps.toolkit.models import PartnerRequest
 from apps.toolkit.selectors import sponsorship as sponsorship_selectors
 from apps.toolkit.selectors.white_label import list_white_label_requests
