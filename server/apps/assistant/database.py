@@ -7,9 +7,9 @@ from channels.db import database_sync_to_async
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
-# This work is mostly Python, so more threads add little throughput and take the GIL from the
-# dashboards. Under overload, replies queue here instead. A slow query delays the queued replies.
-DATABASE_THREAD_COUNT = 1
+# Channels defaults to one thread, where one slow query would delay every stream. The limit leaves
+# most of the connection pool to other requests, however many streams are open.
+DATABASE_THREAD_COUNT = 3
 
 _executor = ThreadPoolExecutor(DATABASE_THREAD_COUNT, thread_name_prefix="assistant-database")
 
