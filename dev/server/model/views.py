@@ -15,7 +15,7 @@ from django.views.decorators.csrf import csrf_exempt
 
 from dev.server.model.replies import choose_tool_call, compose_text, split_padded_tokens
 
-PACED_TOKENS_PER_SECOND = 20
+PACED_TOKENS_PER_SECOND = 10
 PACED_TOKEN_COUNT = 150
 FRAGMENT_LENGTH = 5
 OPENING_TEXT = "Let me look at that. "
