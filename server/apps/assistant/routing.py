@@ -40,7 +40,7 @@ async def _run_lifespan(receive: Receive, send: Send) -> None:
 
 
 async def _build_question_index() -> None:
-    """Run before the process serves requests: the build holds the GIL for about two seconds."""
+    """Run before the process serves requests: the build holds the GIL for seconds."""
     try:
         await run_with_database(get_question_index)
         gc.freeze()
