@@ -89,7 +89,7 @@ test('an older page that fails can be retried', async ({ app, page }) => {
 
 test('a question asked from far up the thread moves to the top of the screen', async ({ app }) => {
   await openHistory(app, 40);
-  await scrollUpUntilVisible(app, 'Question 10');
+  await scrollUpUntilVisible(app, 'Question 1');
   await askQuestion(app, FUNNEL_QUESTION);
   await expectQuestionAtTop(app, FUNNEL_QUESTION);
 });

@@ -103,9 +103,9 @@ cd "$work_directory/server"
 psql -q "$(build_database_url postgres)" -c "CREATE DATABASE $database_name"
 start_process redis redis-server --bind 127.0.0.1 --port "$redis_port" --save ''
 
-api_command=(uvicorn config.asgi:application --host 127.0.0.1 --port "$api_port")
-worker_command=(celery --app config --quiet worker --concurrency 4)
-beat_command=(celery --app config --quiet beat)
+api_command=(python -m uvicorn config.asgi:application --host 127.0.0.1 --port "$api_port")
+worker_command=(python -m celery --app config --quiet worker --concurrency 4)
+beat_command=(python -m celery --app config --quiet beat)
 
 assert_refusal() {
   local description=$1 output
