@@ -153,7 +153,7 @@ start_process worker "${worker_command[@]}"
 start_process beat "${beat_command[@]}"
 wait_for_output 'beat and the worker process it' 0 count_status_changes
 
-registered_tasks=$("${production_env[@]}" celery --app config inspect registered --timeout 10)
+registered_tasks=$("${production_env[@]}" python -m celery --app config inspect registered --timeout 10)
 for task in $(run_sql "SELECT task FROM django_celery_beat_periodictask WHERE task LIKE 'apps.%'"); do
   assert_equal "the worker knows $task" 1 "$(grep -c "$task" <<<"$registered_tasks")"
 done
